@@ -47,9 +47,9 @@ export type SourceSync = z.infer<typeof sourceSyncSchema>;
 
 export function syncStateAt(
   now: Date,
-  sync: { lastSuccessAt: Instant | null; failuresInARow: number },
+  sync: { lastSuccessAt: Instant | null; consecutiveFailures: number },
 ): SourceSync['state'] {
-  if (sync.failuresInARow >= FAILING_AFTER_ATTEMPTS) {
+  if (sync.consecutiveFailures >= FAILING_AFTER_ATTEMPTS) {
     return 'failing';
   }
   if (sync.lastSuccessAt === null) {

@@ -1,0 +1,117 @@
+import {
+  CamelCasePlugin,
+  type DatabaseConnection,
+  DummyDriver,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  type QueryResult,
+} from 'kysely';
+import type { Connection, ConnectionPool } from './connection';
+import type { Tables } from './tables';
+
+/** One transaction. It refuses queries once the work it was handed to has ended. */
+export type Db = Kysely<Tables>;
+export type Work<T> = (db: Db) => Promise<T>;
+
+const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
+const adapter = new PostgresAdapter();
+const compiler = new PostgresQueryCompiler();
+
+class SingleSessionDriver extends DummyDriver {
+  constructor(private readonly query: Connection['query']) {
+    super();
+  }
+
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    return {
+      executeQuery: async <R>({
+        sql,
+        parameters,
+      }: {
+        sql: string;
+        parameters: readonly unknown[];
+      }) => {
+        const { rows, affected } = await this.query(sql, parameters);
+        return { rows, numAffectedRows: BigInt(affected) } as QueryResult<R>;
+      },
+      streamQuery() {
+        throw new Error('Read in pages: queries are not streamed');
+      },
+    };
+  }
+
+  override async beginTransaction(): Promise<void> {
+    throw new Error('Already inside a transaction');
+  }
+}
+
+export function queryBuilderOn(query: Connection['query']): Db {
+  return new Kysely<Tables>({
+    plugins,
+    dialect: {
+      createAdapter: () => adapter,
+      createDriver: () => new SingleSessionDriver(query),
+      createIntrospector: db => new PostgresIntrospector(db),
+      createQueryCompiler: () => compiler,
+    },
+  });
+}
+
+/** A read sees one snapshot, so a total and its rows agree even while ingestion commits. */
+const BEGIN = { read: 'begin isolation level repeatable read, read only', write: 'begin' };
+export type TransactionMode = keyof typeof BEGIN;
+
+/** Runs `work` in a transaction that starts with the statements in `setUp`. */
+export async function inTransaction<T>(
+  pool: ConnectionPool,
+  mode: TransactionMode,
+  setUp: string,
+  work: Work<T>,
+): Promise<T> {
+  const connection = await pool.acquire();
+  const opened = connection.query(`${BEGIN[mode]}; ${setUp}`);
+  opened.catch(() => undefined);
+  let ended = false;
+  let failure: unknown;
+
+  const db = queryBuilderOn(async (text, values) => {
+    if (mode === 'write') {
+      await opened;
+    }
+    if (ended) {
+      throw new Error('This transaction has ended');
+    }
+    try {
+      // A read travels right behind the set-up, but its rows are used only if that succeeded.
+      return (await Promise.all([opened, connection.query(text, values)]))[1];
+    } catch (error) {
+      failure ??= error;
+      throw error;
+    }
+  });
+
+  function end(command: 'commit' | 'rollback') {
+    ended = true;
+    return connection.query(command).finally(connection.release);
+  }
+
+  let result: T;
+  try {
+    result = await work(db);
+    if (failure) {
+      // PostgreSQL would answer the commit with a silent rollback.
+      throw failure;
+    }
+  } catch (error) {
+    await end('rollback').catch(() => undefined);
+    throw error;
+  }
+  if (mode === 'write') {
+    await end('commit');
+  } else {
+    end('commit').catch(() => undefined);
+  }
+  return result;
+}

@@ -1,0 +1,53 @@
+import { type Day, dayIn, Refusal, subscriptionStatusOn } from '@monitor-fiscal/domain';
+import type { Me } from '@monitor-fiscal/domain/accounts';
+import type { Database } from '../../database/database';
+import { hashToken } from './tokens';
+
+/** Who is asking. Read afresh on every request, so a change takes effect on the next one. */
+export interface Viewer extends Me {
+  sessionId: string;
+  today: Day;
+  dataVersion: string | null;
+}
+
+interface StoredViewer extends Omit<Viewer, 'today'> {
+  expiresAt: string;
+}
+
+// One statement outside any transaction: it runs before every request.
+const FIND_VIEWER = /* sql */ `
+  select json_build_object(
+    'sessionId', s.id, 'expiresAt', s.expires_at, 'dataVersion', v.version,
+    'member', json_build_object(
+      'id', m.id, 'authUserId', m.auth_user_id, 'orgId', m.org_id, 'email', m.email,
+      'role', m.role, 'status', m.status, 'biometricLock', m.biometric_lock),
+    'organization', json_build_object(
+      'id', o.id, 'name', o.name, 'municipalityId', o.municipality_id,
+      'subscriptionEnds', o.subscription_ends, 'suspended', o.suspended),
+    'municipality', json_build_object(
+      'id', t.id, 'name', t.name, 'state', t.state, 'timeZone', t.time_zone, 'fictional', t.fictional)
+  ) as viewer
+  from sessions s
+  join members m on m.id = s.member_id
+  join organizations o on o.id = m.org_id
+  join municipalities t on t.id = o.municipality_id
+  left join data_versions v on v.municipality_id = t.id
+  where s.token_hash = $1`;
+
+export async function identifyViewer(
+  database: Database,
+  token: string | undefined,
+  now: Date,
+): Promise<Viewer> {
+  const found = token ? await database.execute(FIND_VIEWER, [hashToken(token)]) : undefined;
+  const stored = found?.rows[0]?.viewer as StoredViewer | undefined;
+  if (stored && stored.member.status !== 'active') {
+    throw new Refusal('member_removed', 'You are no longer a member of this organization');
+  }
+  if (!stored || Date.parse(stored.expiresAt) <= now.getTime()) {
+    throw new Refusal('session_expired', 'Sign in again');
+  }
+  const today = dayIn(stored.municipality.timeZone, now);
+  const subscriptionStatus = subscriptionStatusOn(today, stored.organization);
+  return { ...stored, today, organization: { ...stored.organization, subscriptionStatus } };
+}

@@ -1,0 +1,35 @@
+import type * as z from 'zod';
+
+/**
+ * - `unreachable`: no usable answer came.
+ * - `changed`: the answer is not in the shape we know.
+ * - `inconsistent`: it is incomplete, for another town, or at odds with its own totals.
+ */
+export type FailureKind = 'unreachable' | 'changed' | 'inconsistent';
+
+/** A failed sync. Members and staff see the message, so it never quotes a private person. */
+export class SourceFailure extends Error {
+  override readonly name = 'SourceFailure';
+
+  constructor(
+    readonly kind: FailureKind,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Checks part of a reply, and names the field that differs. */
+export function expectShape<Schema extends z.ZodType>(
+  schema: Schema,
+  value: unknown,
+  what: string,
+): z.output<Schema> {
+  const parsed = schema.safeParse(value);
+  if (parsed.success) {
+    return parsed.data;
+  }
+  const [issue] = parsed.error.issues;
+  const field = issue?.path.length ? `field ${issue.path.join('.')}` : 'its top level';
+  throw new SourceFailure('changed', `${what} changed at ${field}: ${issue?.message}`);
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+const patient = { testTimeout: 120_000, hookTimeout: 180_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'domain', include: ['packages/*/src/**/*.test.ts'] } },
+      { test: { name: 'server', include: ['apps/server/src/**/*.test.ts'], ...patient } },
+      { test: { name: 'browser', include: ['e2e/**/*.test.ts'], ...patient } },
+    ],
+  },
+});
