@@ -1,0 +1,3 @@
+export * from './authors';
+export * from './rules';
+export * from './schemas';
