@@ -66,11 +66,19 @@ export async function databaseOn(pool: ConnectionPool, embedded: boolean): Promi
   };
 }
 
-export async function openDatabase(
-  where: { databaseUrl?: string; databasePoolSize: number; dataDir: string },
-  { acceptsGuests = false } = {},
-): Promise<Database> {
+interface DatabaseLocation {
+  databaseUrl?: string;
+  databasePoolSize: number;
+  dataDir: string;
+}
+
+/** PostgreSQL when there is an address for it, and otherwise the embedded database. */
+export async function openPool(where: DatabaseLocation, acceptsGuests = false) {
   return where.databaseUrl
-    ? databaseOn(openPostgres(where.databaseUrl, where.databasePoolSize), false)
-    : databaseOn(await openEmbedded(where.dataDir, acceptsGuests), true);
+    ? openPostgres(where.databaseUrl, where.databasePoolSize)
+    : openEmbedded(where.dataDir, acceptsGuests);
+}
+
+export async function openDatabase(where: DatabaseLocation, { acceptsGuests = false } = {}) {
+  return databaseOn(await openPool(where, acceptsGuests), !where.databaseUrl);
 }

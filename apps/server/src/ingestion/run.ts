@@ -196,7 +196,8 @@ export async function runSource(
 ): Promise<SliceOutcome[]> {
   const settled = { ...options, runId: options.runId ?? randomUUID() };
   const outcomes: SliceOutcome[] = [];
-  for (const group of connector.national ? [towns] : towns.map(town => [town])) {
+  const together = connector.national && towns.length > 0;
+  for (const group of together ? [towns] : towns.map(town => [town])) {
     outcomes.push(...(await new SourceRun(services, connector, group, settled).run()));
   }
   return outcomes;
