@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import reactNative from '@react-native/eslint-config/flat';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
@@ -9,6 +10,7 @@ export default defineConfig(
   globalIgnores(['**/dist', 'data', 'apps/mobile/android', 'apps/mobile/ios']),
   { files: ['apps/mobile/**/*.{js,ts,tsx}'], extends: [reactNative] },
   { ignores: ['apps/mobile/**'], extends: [js.configs.recommended, typescript.configs.strict] },
+  { ignores: ['apps/mobile/**'], languageOptions: { globals: globals.node } },
   {
     files: ['{packages,apps}/*/src/**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -5,9 +5,18 @@ const patient = { testTimeout: 120_000, hookTimeout: 180_000 };
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'domain', include: ['packages/*/src/**/*.test.ts'] } },
+      { test: { name: 'domain', include: ['packages/*/src/**/*.test.ts'], ...patient } },
       { test: { name: 'server', include: ['apps/server/src/**/*.test.ts'], ...patient } },
-      { test: { name: 'browser', include: ['e2e/**/*.test.ts'], ...patient } },
+      // Several processes on one PostgreSQL, and the faults between them.
+      { test: { name: 'cluster', include: ['apps/server/cluster/*.test.ts'], ...patient } },
+      {
+        test: {
+          name: 'browser',
+          include: ['e2e/**/*.test.ts'],
+          globalSetup: 'e2e/harness/globalSetup.ts',
+          ...patient,
+        },
+      },
     ],
   },
 });

@@ -38,15 +38,16 @@ function checkReplies(server) {
 
 /**
  * A whole installation for one test file: database, API and a mirror that serves `routes`
- * (the fictional town's, until a test changes them). Time stands still at `now` until `travel`.
+ * (the fictional town's, until a test changes them). Time stands still at `now` unless `ticking`.
  */
 export async function startInstallation({
   now = '2027-01-06T15:00:00Z',
+  ticking = false,
   env = {},
   webRoot = undefined,
 } = {}) {
-  const time = { now: new Date(now) };
-  const clock = () => time.now;
+  const time = { now: new Date(now), setAt: Date.now() };
+  const clock = () => new Date(time.now.getTime() + (ticking ? Date.now() - time.setAt : 0));
   const routes = demoRoutes(clock);
   const mirror = await startMirror(routes);
   const dataDir = mkdtempSync(join(tmpdir(), 'monitor-fiscal-test-'));
@@ -137,7 +138,7 @@ export async function startInstallation({
     addMember,
     addOrganization,
     travel(instant) {
-      time.now = new Date(instant);
+      Object.assign(time, { now: new Date(instant), setAt: Date.now() });
     },
     /** Runs one real connector, and resolves to the outcome of each year. */
     ingest(

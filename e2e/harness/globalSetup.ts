@@ -1,0 +1,8 @@
+import { chromiumPath } from './chromium';
+import { ensureWebBuild } from './webBuild';
+
+export default function setUp() {
+  if (chromiumPath) {
+    ensureWebBuild();
+  }
+}
