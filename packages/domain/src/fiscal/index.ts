@@ -1,0 +1,4 @@
+export * from './categories';
+export * from './endpoints';
+export * from './records';
+export * from './result';
