@@ -3,11 +3,25 @@ import {
   daySchema,
   defineEndpoint,
   idSchema,
+  instantSchema,
   municipalitySchema,
   subscriptionStatusSchema,
 } from '../core';
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('Expected an e-mail address'));
+
+/** A password being checked. Only a new one has to meet the rules. */
+export const givenPasswordSchema = z.string().min(1).max(1024);
+
+/** A session ends after this many days without the app being opened. */
+export const SESSION_DAYS = 90;
+
+export const sessionReplySchema = z.object({ token: z.string() });
 
 export const roleSchema = z.enum(['admin', 'member']);
 export type Role = z.infer<typeof roleSchema>;
@@ -39,8 +53,8 @@ export const signIn = defineEndpoint({
   path: '/auth/sign-in',
   summary: 'Start a session',
   access: 'public',
-  body: z.object({ email: emailSchema, password: z.string().min(1).max(1024) }),
-  reply: z.object({ token: z.string() }),
+  body: z.object({ email: emailSchema, password: givenPasswordSchema }),
+  reply: sessionReplySchema,
 });
 
 export const signOut = defineEndpoint({
@@ -62,5 +76,14 @@ export const getMe = defineEndpoint({
   path: '/me',
   summary: 'The member, the organization, its subscription and the municipality',
   access: 'signedIn',
-  reply: meSchema,
+  reply: meSchema.extend({ checkedAt: instantSchema }),
+});
+
+export const updateProfile = defineEndpoint({
+  method: 'PATCH',
+  path: '/me',
+  summary: 'Change your own preferences',
+  access: 'signedIn',
+  body: z.strictObject({ biometricLock: z.boolean() }),
+  reply: memberSchema,
 });

@@ -24,6 +24,7 @@ export interface CoreTables {
   };
   members: Omit<Member, 'biometricLock'> & {
     biometricLock: Generated<boolean>;
+    statusSince: Generated<Instant>;
     createdAt: Generated<Instant>;
   };
   sessions: {

@@ -6,18 +6,17 @@ import { hashToken } from './tokens';
 /** Who is asking. Read afresh on every request, so a change takes effect on the next one. */
 export interface Viewer extends Me {
   sessionId: string;
+  sessionExpiresAt: string;
   today: Day;
   dataVersion: string | null;
 }
 
-interface StoredViewer extends Omit<Viewer, 'today'> {
-  expiresAt: string;
-}
+type StoredViewer = Omit<Viewer, 'today'>;
 
 // One statement outside any transaction: it runs before every request.
 const FIND_VIEWER = /* sql */ `
   select json_build_object(
-    'sessionId', s.id, 'expiresAt', s.expires_at, 'dataVersion', v.version,
+    'sessionId', s.id, 'sessionExpiresAt', s.expires_at, 'dataVersion', v.version,
     'member', json_build_object(
       'id', m.id, 'authUserId', m.auth_user_id, 'orgId', m.org_id, 'email', m.email,
       'role', m.role, 'status', m.status, 'biometricLock', m.biometric_lock),
@@ -34,6 +33,9 @@ const FIND_VIEWER = /* sql */ `
   left join data_versions v on v.municipality_id = t.id
   where s.token_hash = $1`;
 
+export const noLongerAMember = (): Refusal =>
+  new Refusal('member_removed', 'You are no longer a member of this organization');
+
 export async function identifyViewer(
   database: Database,
   token: string | undefined,
@@ -42,9 +44,9 @@ export async function identifyViewer(
   const found = token ? await database.execute(FIND_VIEWER, [hashToken(token)]) : undefined;
   const stored = found?.rows[0]?.viewer as StoredViewer | undefined;
   if (stored && stored.member.status !== 'active') {
-    throw new Refusal('member_removed', 'You are no longer a member of this organization');
+    throw noLongerAMember();
   }
-  if (!stored || Date.parse(stored.expiresAt) <= now.getTime()) {
+  if (!stored || Date.parse(stored.sessionExpiresAt) <= now.getTime()) {
     throw new Refusal('session_expired', 'Sign in again');
   }
   const today = dayIn(stored.municipality.timeZone, now);
