@@ -1,0 +1,117 @@
+import { format } from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
+import { ptBR } from 'date-fns/locale/pt-BR';
+import {
+  asProperName,
+  type Bilingual,
+  type Day,
+  dayToLocalDate,
+  firstDayOf,
+  formatBrazilianDay,
+  type Language,
+  lastDayOf,
+  type Month,
+  monthOf,
+  type Municipality,
+} from '../core';
+import type { Fund, TransferScope } from './filter';
+import type { DayRange } from './periods';
+import type { Transfer, TransferRecord, TransferSource } from './schemas';
+
+// The words that the app, the files and the shared texts have in common.
+
+export const FUND_NAMES: Record<Fund, Bilingual> = {
+  health: { pt: 'Saúde', en: 'Health' },
+  education: { pt: 'Educação', en: 'Education' },
+};
+
+export const TRANSFER_SOURCE_NAMES: Record<TransferSource, Bilingual> = {
+  fns: { pt: 'Fundo Nacional de Saúde', en: 'National Health Fund' },
+  fnde: {
+    pt: 'Fundo Nacional de Desenvolvimento da Educação',
+    en: 'National Education Development Fund',
+  },
+  fundeb: { pt: 'Tesouro Nacional (Fundeb)', en: 'National Treasury (Fundeb)' },
+};
+
+export const SCOPE_NAMES: Record<TransferScope, Bilingual> = {
+  federal: { pt: 'Repasses federais', en: 'Federal transfers' },
+  school: { pt: 'Pago direto às escolas', en: 'Paid straight to schools' },
+  shared_tax: { pt: 'Fundeb vindo de impostos', en: 'Fundeb from shared taxes' },
+};
+
+const LOCALES = { pt: ptBR, en: enUS };
+
+export const formatMonth = (month: Month, pattern: string, language: Language): string =>
+  format(dayToLocalDate(firstDayOf(month)), pattern, { locale: LOCALES[language] });
+
+/** `outubro de 2025` */
+export const monthAndYear = (month: Month, language: Language): string =>
+  formatMonth(month, { pt: "MMMM 'de' yyyy", en: 'MMMM yyyy' }[language], language);
+
+export function rangeText({ from, to }: DayRange, language: Language): string {
+  const days = [...new Set([from, to])].map(formatBrazilianDay);
+  return days.join({ pt: ' a ', en: ' to ' }[language]);
+}
+
+/** A Fundeb row covers ten days and has no payment day: `11 a 20 de outubro de 2025`. */
+export function tenDaysText(date: Day, period: number, language: Language): string {
+  const month = monthOf(date);
+  const first = period * 10 - 9;
+  const last = period === 3 ? lastDayOf(month).slice(8) : period * 10;
+  return {
+    pt: `${first === 1 ? '1º' : first} a ${last} de ${monthAndYear(month, 'pt')}`,
+    en: `${first} to ${last} ${monthAndYear(month, 'en')}`,
+  }[language];
+}
+
+export const whenText = (
+  { date, period }: Pick<Transfer, 'date' | 'period'>,
+  language: Language,
+) => (period ? tenDaysText(date, period, language) : formatBrazilianDay(date));
+
+/** `NOV de 2024` is a month of service, where `11/12 em 2024` is an instalment. */
+export const namesAMonth = (instalment: string): boolean => /^[A-Z]{3} de /.test(instalment);
+
+/** `Parcela 10/12 de 2025`, `Parcela única de 2024`, `Referente a nov de 2024`. */
+export function instalmentText(instalment: string, language: Language): string {
+  const tidy = instalment
+    .toLowerCase()
+    .replace(/\b0+(?=\d)/g, '')
+    .replace(/ (em|de) /, { pt: ' de ', en: ' of ' }[language]);
+  if (namesAMonth(instalment)) {
+    return { pt: `Referente a ${tidy}`, en: `For ${tidy}` }[language];
+  }
+  const single = tidy.startsWith('única');
+  return {
+    pt: `Parcela ${tidy}`,
+    en: single ? tidy.replace('única', 'Single instalment') : `Instalment ${tidy}`,
+  }[language];
+}
+
+/** `PNAE - Alimentação Escolar -Ensino Fundamental` is told apart by its last part. */
+export function paidForText(text: string): string {
+  const last = text.split(/\s-|-\s/).pop() ?? '';
+  return asProperName(last.replace(/\.+$/, '').trim() || text);
+}
+
+export function accountText(
+  { bank, branch, account }: Pick<TransferRecord, 'bank' | 'branch' | 'account'>,
+  language: Language,
+): string | null {
+  const words = { pt: ['agência', 'conta'], en: ['branch', 'account'] }[language];
+  const parts = [
+    bank && asProperName(bank),
+    branch && `${words[0]} ${branch}`,
+    account && `${words[1]} ${account}`,
+  ];
+  return parts.filter(Boolean).join(', ') || null;
+}
+
+export const formatCnpj = (cnpj: string): string =>
+  cnpj.replace(/^(\w{2})(\w{3})(\w{3})(\w{4})(\d{2})$/, '$1.$2.$3/$4-$5');
+
+export function townText({ name, state, fictional }: Municipality, language: Language): string {
+  const warning = { pt: ' (município fictício)', en: ' (fictional town)' }[language];
+  return `${name}/${state}${fictional ? warning : ''}`;
+}
