@@ -20,3 +20,13 @@ export const queuedMailsTo = (app, email) =>
     .where('recipient', '=', email)
     .orderBy('queuedAt')
     .execute();
+
+export const acceptInviteAs = (app, token, password = TEST_PASSWORD) =>
+  app.call('POST', '/auth/invite/accept', { body: { token, password } });
+
+/** `200`, or `401 session_expired`: a reply in a form that is short to compare. */
+export const outcomeOf = ({ status, body }) =>
+  status < 400 ? `${status}` : `${status} ${body.code}`;
+
+export const sessionOutcome = async (app, token) =>
+  outcomeOf(await app.call('GET', '/me', { token }));

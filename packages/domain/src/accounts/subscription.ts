@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import {
   type Day,
   daysBetween,

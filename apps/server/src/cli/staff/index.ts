@@ -1,3 +1,5 @@
-import type { Command } from 'commander';
+import { memberCommand } from './member';
+import { orgCommand } from './org';
+import { subscriptionCommand } from './subscription';
 
-export const staffCommands: Command[] = [];
+export const staffCommands = [orgCommand, subscriptionCommand, memberCommand];

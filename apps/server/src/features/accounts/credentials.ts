@@ -1,6 +1,7 @@
-import type { Refusal } from '@monitor-fiscal/domain';
+import { Refusal } from '@monitor-fiscal/domain';
 import type { Database } from '../../database/database';
 import type { Db } from '../../database/transaction';
+import type { OrganizationChange } from '../members/audit';
 import { lockOrganization } from '../members/organization';
 import { passwordMatches } from './passwords';
 import {
@@ -11,9 +12,10 @@ import {
   uncountAttempt,
 } from './throttle';
 import { hashToken } from './tokens';
+import type { Viewer } from './viewer';
 
 /** Where and when a request was made. */
-export interface Origin {
+interface Origin {
   clientAddress: string;
   now: Date;
 }
@@ -86,7 +88,7 @@ async function admitGuess(db: Db, email: string, origin: Origin) {
 export async function withCheckedPassword<T>(
   request: AccountsRequest,
   { email, password, refusal }: { email: string; password: string; refusal: Refusal },
-  work: (db: Db, memberId: string) => Promise<T>,
+  work: (change: OrganizationChange, memberId: string) => Promise<T>,
 ): Promise<T> {
   const { account, exceeded } = await request.asAccounts(db => admitGuess(db, email, request));
   if (!(await passwordMatches(account?.hash, password)) || !account) {
@@ -94,7 +96,7 @@ export async function withCheckedPassword<T>(
     throw exceeded ? tooManyAttempts(exceeded) : refusal;
   }
   return request.asAccounts(async db => {
-    await lockOrganization(db, account.orgId);
+    const organization = await lockOrganization(db, account.orgId);
     const current = await activeAccount(db, email).executeTakeFirst();
     if (current?.hash !== account.hash) {
       throw refusal;
@@ -103,6 +105,21 @@ export async function withCheckedPassword<T>(
     for (const counter of sharedGuesses(email, request)) {
       await uncountAttempt(db, counter);
     }
-    return work(db, account.id);
+    return work({ db, organization, actorId: account.id, now: request.now }, account.id);
   });
+}
+
+/** For a signed-in member's gravest actions. A wrong password here does not end the session. */
+export function withOwnPassword(
+  request: AccountsRequest & { viewer: Viewer },
+  field: string,
+  password: string,
+  work: (change: OrganizationChange) => Promise<void>,
+): Promise<void> {
+  const refusal = new Refusal('wrong_password', 'Wrong password', field);
+  return withCheckedPassword(
+    request,
+    { email: request.viewer.member.email, password, refusal },
+    work,
+  );
 }

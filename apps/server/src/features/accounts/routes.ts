@@ -2,12 +2,14 @@ import { Refusal } from '@monitor-fiscal/domain';
 import { getMe, signIn, signOut, updateProfile } from '@monitor-fiscal/domain/accounts';
 import { accountsRoute } from '../route';
 import { withCheckedPassword } from './credentials';
+import { passwordRoutes } from './passwordRoutes';
+import { privacyRoutes } from './privacyRoutes';
 import { endSession, extendSession, isDueForExtension, startSession } from './sessions';
 
 export const accountsRoutes = [
   accountsRoute(signIn, request => {
     const refusal = new Refusal('wrong_credentials', 'Wrong e-mail or password');
-    return withCheckedPassword(request, { ...request.body, refusal }, (db, memberId) =>
+    return withCheckedPassword(request, { ...request.body, refusal }, ({ db }, memberId) =>
       startSession(db, memberId, request.now),
     );
   }),
@@ -30,4 +32,7 @@ export const accountsRoutes = [
     );
     return { ...member, ...body };
   }),
+
+  ...passwordRoutes,
+  ...privacyRoutes,
 ];
