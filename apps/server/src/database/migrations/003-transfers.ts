@@ -81,5 +81,5 @@ create table siafi_codes (
   ibge_code text collate "C" primary key,
   siafi_code text not null
 );
-call allow('siafi_codes', 'monitor_jobs', 'select, insert, update');
+call allow('siafi_codes', 'monitor_jobs', 'select, insert');
 `;

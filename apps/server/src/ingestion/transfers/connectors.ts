@@ -1,3 +1,6 @@
 import type { Connector } from '../connector';
+import { fndeConnector } from './fnde';
+import { fnsConnector } from './fns';
+import { fundebConnector } from './fundeb';
 
-export const transfersConnectors: Connector[] = [];
+export const transfersConnectors: Connector[] = [fnsConnector, fndeConnector, fundebConnector];

@@ -2,6 +2,7 @@ import { municipalityIdSchema, STATES, timeZoneOfState } from '@monitor-fiscal/d
 import * as z from 'zod';
 import type { SourceClient } from '../client';
 import { expectShape, SourceFailure } from '../failure';
+import { cnpjField, nameField } from '../payments';
 import type { Town } from '../source';
 
 const ENTITIES_URL = 'https://apidatalake.tesouro.gov.br/ords/cdwhprd/siconfi/tt/entes';
@@ -16,9 +17,9 @@ const pageSchema = z.object({
 const townSchema = z
   .object({
     cod_ibge: z.int().transform(String).pipe(municipalityIdSchema),
-    ente: z.string().trim().min(1),
+    ente: nameField,
     uf: z.enum(STATES),
-    cnpj: z.string().regex(/^[0-9A-Z]{12}\d\d$/, 'expected 14 characters'),
+    cnpj: cnpjField,
   })
   .transform((row): Town => ({
     id: row.cod_ibge,

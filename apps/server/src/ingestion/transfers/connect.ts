@@ -1,0 +1,33 @@
+import type { TransferRecord } from '@monitor-fiscal/domain/payments';
+import type { TransferReading } from '../../sources/payments';
+import type { ReadContext, TownRequest } from '../../sources/source';
+import type { Connector, ConnectorResult, LookUp, PendingSlice } from '../connector';
+
+type PreparedYear = TransferReading &
+  Pick<PendingSlice, 'store'> &
+  Pick<ConnectorResult, 'storeShared'>;
+
+type ReadYear = (
+  request: Omit<TownRequest, 'hints'>,
+  context: ReadContext,
+  lookUp: LookUp,
+) => Promise<PreparedYear>;
+
+/** For sources whose reading is more than a list: it also has payees, codes or withheld amounts. */
+export function connectTransfers(id: TransferRecord['sourceId'], readYear: ReadYear): Connector {
+  return {
+    id,
+    yearly: true,
+    national: false,
+    async read(requests, context, lookUp) {
+      const result: ConnectorResult = { slices: new Map() };
+      for (const request of requests) {
+        const year = await readYear(request, context, lookUp);
+        const { dataUpTo, memo, store, recordCount = year.transfers.length } = year;
+        result.slices.set(request.town.id, { dataUpTo, memo, store, recordCount });
+        result.storeShared ??= year.storeShared;
+      }
+      return result;
+    },
+  };
+}

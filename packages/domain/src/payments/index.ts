@@ -1,0 +1,2 @@
+export * from './payees';
+export * from './records';
