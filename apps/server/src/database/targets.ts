@@ -1,13 +1,8 @@
-import {
-  asSentence,
-  type Bilingual,
-  type Day,
-  type EntityType,
-  type SourceId,
-} from '@monitor-fiscal/domain';
+import { type Bilingual, type Day, type EntityType, type SourceId } from '@monitor-fiscal/domain';
 import { executionPct, sourceOfAmendment } from '@monitor-fiscal/domain/amendments';
 import { INDICATORS } from '@monitor-fiscal/domain/indicators';
 import type { Target } from '@monitor-fiscal/domain/tracking';
+import { programName, type ProgramRef } from '@monitor-fiscal/domain/transfers';
 import { SOURCE_OF_SYSTEM, workStatusOn } from '@monitor-fiscal/domain/works';
 import { sql } from 'kysely';
 import { readLatestIndicators } from './indicators';
@@ -28,8 +23,10 @@ type Reader = (town: TownToday, ids: string[] | undefined) => Promise<SourcedTar
 
 const inBothLanguages = (text: string): Bilingual => ({ pt: text, en: text });
 
-export const programName = (row: { programId: string; program: string }): Bilingual =>
-  inBothLanguages(asSentence(row.program));
+export const nameOfProgram = (program: ProgramRef): Bilingual => ({
+  pt: programName(program, 'pt'),
+  en: programName(program, 'en'),
+});
 
 /** One parameter however many ids there are. Without ids, every row. */
 export const idAmong = (ids: string[] | undefined) =>
@@ -46,7 +43,7 @@ const READERS: Record<EntityType, Reader> = {
       .execute();
     return rows.map(({ sourceId, program, ...row }) => ({
       sourceId,
-      target: { ...row, entityType: 'transfer', name: programName({ ...row, program }) },
+      target: { ...row, entityType: 'transfer', name: nameOfProgram({ ...row, program }) },
     }));
   },
 

@@ -7,6 +7,7 @@ import {
   formatBrl,
   formatDecimal,
 } from '../core';
+import { fundSchema } from '../transfers';
 import { type WorkStatus, workStatusSchema } from '../works';
 
 const arrivedSchema = z.object({
@@ -20,7 +21,7 @@ const arrivedSchema = z.object({
 export const alertFactSchema = z.discriminatedUnion('kind', [
   arrivedSchema.extend({
     kind: z.literal('transfers'),
-    fund: z.enum(['health', 'education']),
+    fund: fundSchema,
     programId: z.string(),
   }),
   arrivedSchema.extend({ kind: z.literal('payments') }),

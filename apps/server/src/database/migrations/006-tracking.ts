@@ -81,7 +81,6 @@ create table alert_events (
 );
 create index on alert_events (member_id, fired_at, id);
 create index on alert_events (member_id) where not read;
-create index on alert_events (day);
 call allow('alert_events', 'monitor_member', 'select, update',
   'member_id = (select viewer_member_id())');
 call allow('alert_events', 'monitor_jobs', 'select, insert, update, delete');
