@@ -42,7 +42,8 @@ function announcementsOf(rule: RuleRow, findings: Finding[]): Announcement[] {
 /**
  * Fires what a rule sees for the first time, or with another value. A change that the once-a-day
  * rule holds back is not remembered, so it is told the next day if it still stands.
- * `historyOf` is a source whose past is being loaded: module rules note its records in silence.
+ * `historyOf` is a source whose past is being loaded: module rules note its records in silence,
+ * and leave other sources' for the next evaluation.
  */
 export async function announceStanding(
   evaluation: Evaluation,
@@ -66,10 +67,11 @@ export async function announceStanding(
     const last = sightings.get(ruleKey(memberId, ruleId)) ?? new Map<string, string>();
     const findings = find(rule, last);
     const standing = new Set(findings.map(({ key }) => key));
+    const muted = historyOf !== undefined && rule.scope === 'module';
     const isQuiet = ({ fact, sourceIds }: Finding) =>
-      !fact || (rule.scope === 'module' && sourceIds.some(id => id === historyOf));
+      !fact || (muted && sourceIds.includes(historyOf));
     const changed = findings.filter(({ key, value }) => last.get(key) !== value);
-    const news = changed.filter(finding => !isQuiet(finding));
+    const news = muted ? [] : changed.filter(finding => !isQuiet(finding));
     return {
       announcements: announcementsOf(rule, news),
       noted: changed.filter(isQuiet).map(finding => sightingOf(rule, finding)),
