@@ -2,7 +2,7 @@ import { formatBrazilianDay, formatBrl, type Municipality, sumCents } from '../c
 import type { Coverage } from './coverage';
 import { programName } from './glossary/programs';
 import type { DayRange } from './periods';
-import type { Gaps, TransferNotice, TransferRecord } from './schemas';
+import type { Gaps, TransferNotice, FullTransfer } from './schemas';
 import { rangeText, townText, TRANSFER_SOURCE_NAMES, whenText } from './wording';
 
 const joined = (items: (string | number)[]) => items.join(', ').replace(/, ([^,]*)$/, ' e $1');
@@ -15,7 +15,7 @@ export function gapsSentence(gaps: Gaps): string | null {
   return gaps.length > 0 ? `Ainda sem consulta, e fora do total: ${missing.join('; ')}.` : null;
 }
 
-function releaseLine(transfer: TransferRecord): string {
+function releaseLine(transfer: FullTransfer): string {
   const order = transfer.bankOrder ? `, ordem bancária ${transfer.bankOrder}` : '';
   const amount = formatBrl(transfer.amountCents);
   return `• ${whenText(transfer, 'pt')}: ${programName(transfer, 'pt')}, ${amount}${order}`;
@@ -28,7 +28,7 @@ function releaseLine(transfer: TransferRecord): string {
 export function draftNotice(
   town: Municipality,
   range: DayRange,
-  transfers: TransferRecord[],
+  transfers: FullTransfer[],
   coverage: Coverage,
 ): TransferNotice {
   const releases = transfers

@@ -52,7 +52,7 @@ export const transferPageSchema = pageOf(transferSchema).extend({
 });
 export type TransferPage = z.infer<typeof transferPageSchema>;
 
-export const transferRecordSchema = transferSchema.omit({ paidFor: true }).extend({
+export const fullTransferSchema = transferSchema.omit({ paidFor: true }).extend({
   sourceId: transferSourceSchema,
   scope: transferScopeSchema,
   subProgram: text,
@@ -77,9 +77,9 @@ export const transferRecordSchema = transferSchema.omit({ paidFor: true }).exten
   previousAmountCents: knownCents,
   correctedAt: instantSchema.nullable(),
 });
-export type TransferRecord = z.infer<typeof transferRecordSchema>;
+export type FullTransfer = z.infer<typeof fullTransferSchema>;
 
-export const transferDetailSchema = transferRecordSchema.extend({
+export const transferDetailSchema = fullTransferSchema.extend({
   /** When the source was last read for this transfer's year. */
   checkedAt: instantSchema.nullable(),
   /** All of that day's orders into the same account, when there were several. */
@@ -135,7 +135,7 @@ export const moneyApartSchema = z.object({
 });
 export type MoneyApart = z.infer<typeof moneyApartSchema>;
 
-const paymentSchema = transferRecordSchema.pick({
+const paymentSchema = fullTransferSchema.pick({
   id: true,
   date: true,
   amountCents: true,

@@ -1,6 +1,6 @@
 import { asProperName, formatBrl, type Language, type Municipality } from '../core';
 import { programName } from './glossary/programs';
-import type { TransferRecord } from './schemas';
+import type { FullTransfer } from './schemas';
 import {
   accountText,
   instalmentText,
@@ -43,7 +43,7 @@ const WORDS = {
 
 /** One transfer as a plain message that stands on its own. */
 export function transferShareText(
-  transfer: TransferRecord,
+  transfer: FullTransfer,
   town: Municipality,
   language: Language,
 ): string {

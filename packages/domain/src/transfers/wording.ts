@@ -16,7 +16,7 @@ import {
 } from '../core';
 import type { Fund, TransferScope } from './filter';
 import type { DayRange } from './periods';
-import type { Transfer, TransferRecord, TransferSource } from './schemas';
+import type { Transfer, FullTransfer, TransferSource } from './schemas';
 
 // The words that the app, the files and the shared texts have in common.
 
@@ -89,14 +89,15 @@ export function instalmentText(instalment: string, language: Language): string {
   }[language];
 }
 
-/** `PNAE - Alimentação Escolar -Ensino Fundamental` is told apart by its last part. */
-export function paidForText(text: string): string {
-  const last = text.split(/\s-|-\s/).pop() ?? '';
-  return asProperName(last.replace(/\.+$/, '').trim() || text);
-}
+const SCHOOL_STAGE =
+  /creche|pré-escola|educação infantil|ensino (fundamental|médio)|\bEJA\b|\bAEE\b|indígena|quilombola/i;
+
+/** School meals and transport pay one order per stage, which the rest of the line only repeats. */
+export const schoolStageIn = (subProgram: string | null): string | null =>
+  SCHOOL_STAGE.exec(subProgram ?? '')?.[0] ?? null;
 
 export function accountText(
-  { bank, branch, account }: Pick<TransferRecord, 'bank' | 'branch' | 'account'>,
+  { bank, branch, account }: Pick<FullTransfer, 'bank' | 'branch' | 'account'>,
   language: Language,
 ): string | null {
   const words = { pt: ['agência', 'conta'], en: ['branch', 'account'] }[language];

@@ -33,10 +33,16 @@ function countedIn({ db, viewer }: MemberContext, { fund, scope, from, to }: Tra
 function hasWord(where: Where, word: string): Condition {
   const digits = /^0*(\d+)$/.exec(word)?.[1];
   const pattern = digits ? `\\m0*${digits}(\\D|$)` : `\\m${word}`;
+  // The regular expression decides, but it is slow: the tests before it settle most rows.
   return where.or([
     isAnyOf('programId', programIdsCalled(word)),
-    // The cheap test spares most rows the regular expression.
-    sql<SqlBool>`(strpos(search_text, ${digits ?? word}) > 0 and search_text ~ ${pattern})`,
+    where.and([
+      where('searchText', 'like', `%${digits ?? word}%`),
+      where.or([
+        where('searchText', 'like', digits ? `% ${digits} %` : `% ${word}%`),
+        where('searchText', '~', pattern),
+      ]),
+    ]),
   ]);
 }
 

@@ -2,7 +2,7 @@ import { formatDecimal, Refusal } from '@monitor-fiscal/domain';
 import type {
   TransferDetail,
   TransferFilter,
-  TransferRecord,
+  FullTransfer,
   TransferScope,
 } from '@monitor-fiscal/domain/transfers';
 import { sql } from 'kysely';
@@ -41,10 +41,10 @@ const RECORD_COLUMNS = [
 const MAX_EXPORTED_ROWS = 20_000;
 
 /** Every row of a filter, in the list's order. A file is whole or refused, never cut short. */
-export async function readTransferRecords(
+export async function readFullTransfers(
   context: MemberContext,
   filter: TransferFilter,
-): Promise<TransferRecord[]> {
+): Promise<FullTransfer[]> {
   const records = await transfersMatching(context, filter)
     .select(RECORD_COLUMNS)
     .$narrowType<{ scope: TransferScope }>()

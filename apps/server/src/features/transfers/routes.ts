@@ -19,7 +19,7 @@ import { exportFileName } from './exports/describeFilter';
 import { writeSpreadsheet } from './exports/spreadsheet';
 import { readTransferPage } from './list';
 import { readProgramYear } from './programYear';
-import { readTransferDetail, readTransferRecords } from './records';
+import { readTransferDetail, readFullTransfers } from './records';
 import { readMoneyApart, readProgramTotals, readTransfersSummary } from './summary';
 
 export const transfersRoutes: Route[] = [
@@ -50,7 +50,7 @@ export const transfersRoutes: Route[] = [
     const town = context.viewer.municipality;
     return {
       name: exportFileName(town, context.query, 'csv'),
-      body: writeSpreadsheet(town, await readTransferRecords(context, context.query)),
+      body: writeSpreadsheet(town, await readFullTransfers(context, context.query)),
     };
   }),
 
@@ -58,7 +58,7 @@ export const transfersRoutes: Route[] = [
     const { viewer, query: filter, today } = context;
     const town = viewer.municipality;
     const [transfers, summary, { writeStatement }] = await Promise.all([
-      readTransferRecords(context, filter),
+      readFullTransfers(context, filter),
       readTransfersSummary(context, filter),
       // The PDF library is slow to load, and most processes never need it.
       import('./exports/statement'),
@@ -71,7 +71,7 @@ export const transfersRoutes: Route[] = [
 
   memberRoute(getTransferNotice, async context => {
     const [transfers, coverageOf] = await Promise.all([
-      readTransferRecords(context, context.query),
+      readFullTransfers(context, context.query),
       readCoverage(context),
     ]);
     return draftNotice(context.viewer.municipality, context.query, transfers, coverageOf({}));

@@ -13,6 +13,8 @@ import type { MemberContext } from '../route';
 import { readCoverage } from './coverage';
 import { NET_TOTAL, NEWEST_PROGRAM_NAME, ROW_COUNT, transfersMatching } from './matching';
 
+const LAST_DAY = '2199-12-31';
+
 const readDays = (context: MemberContext, filter: TransferFilter) =>
   transfersMatching(context, filter)
     .select(['date', NET_TOTAL.as('cents')])
@@ -30,14 +32,16 @@ export async function readTransfersSummary(
   context: MemberContext,
   filter: TransferFilter,
 ): Promise<TransfersSummary> {
-  const { from, to } = filter;
-  const before = yearEarlier({ from: from ?? context.today, to: to ?? context.today });
-  const [days, daysBefore, programs, coverageOf] = await Promise.all([
+  const { from, to = LAST_DAY } = filter;
+  const before = yearEarlier({ from: from ?? to, to });
+  const [days, earlierDays, programs, coverageOf] = await Promise.all([
     readDays(context, filter),
-    readDays(context, { ...filter, from: from && before.from, to: to && before.to }),
+    // With no first day, the year before is among the filter's own days.
+    from ? readDays(context, { ...filter, ...before }) : undefined,
     readProgramTotals(context, filter),
     readCoverage(context),
   ]);
+  const daysBefore = earlierDays ?? days.filter(day => day.date <= before.to);
   return summarizeTransfers(filter, { days, daysBefore, programs }, coverageOf(filter));
 }
 

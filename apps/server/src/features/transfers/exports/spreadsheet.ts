@@ -9,14 +9,14 @@ import {
   tenDaysText,
   townText,
   TRANSFER_SOURCE_NAMES,
-  type TransferRecord,
+  type FullTransfer,
 } from '@monitor-fiscal/domain/transfers';
 import { stringify } from 'csv-stringify/sync';
 
 /** A number is cents. Codes get a word or punctuation, or Excel would round them or drop zeros. */
 type Cell = string | number | null;
 
-const COLUMNS: Record<string, (transfer: TransferRecord) => Cell> = {
+const COLUMNS: Record<string, (transfer: FullTransfer) => Cell> = {
   Data: ({ date }) => formatBrazilianDay(date),
   Área: ({ fund }) => FUND_NAMES[fund].pt,
   Programa: transfer => programName(transfer, 'pt'),
@@ -39,7 +39,7 @@ const COLUMNS: Record<string, (transfer: TransferRecord) => Cell> = {
 };
 
 /** As Brazilian Excel reads it: a byte order mark, semicolons and decimal commas. */
-export function writeSpreadsheet(town: Municipality, transfers: TransferRecord[]): string {
+export function writeSpreadsheet(town: Municipality, transfers: FullTransfer[]): string {
   const cellsOf = Object.values(COLUMNS);
   const townCell = townText(town, 'pt');
   const rows = transfers.map(transfer => [...cellsOf.map(cellOf => cellOf(transfer)), townCell]);

@@ -17,7 +17,7 @@ import {
   townText,
   TRANSFER_SOURCE_NAMES,
   type TransferFilter,
-  type TransferRecord,
+  type FullTransfer,
   type TransferScope,
   type TransfersSummary,
   yearEarlier,
@@ -32,7 +32,7 @@ interface Statement {
   filter: TransferFilter;
   today: Day;
   summary: TransfersSummary;
-  transfers: TransferRecord[];
+  transfers: FullTransfer[];
 }
 
 /** Past this the rows are left to the spreadsheet. The totals still count all of them. */
@@ -73,7 +73,8 @@ function drawHeadline(sheet: Sheet, { town, filter, summary }: Statement): void 
     if (days.to < summary.to) {
       facts.push(`Até ${formatBrazilianDay(days.to)}: ${formatBrl(comparison.cents)}.`);
     }
-    facts.push(`De ${rangeText(yearEarlier(days), 'pt')}: ${formatBrl(comparison.previousCents)}.`);
+    const before = rangeText(yearEarlier(days), 'pt');
+    facts.push(`Um ano antes (${before}): ${formatBrl(comparison.previousCents)}.`);
   }
   sheet.paragraph(facts.join(' '), { size: 10, color: INK.muted });
 
@@ -152,7 +153,7 @@ export async function writeStatement(statement: Statement): Promise<Buffer> {
   }
 
   const sources = sourcesOf(filter).map(source => TRANSFER_SOURCE_NAMES[source].pt);
-  sheet.heading('De onde vêm estes números', 50);
+  sheet.heading('De onde vêm estes números', 76);
   for (const note of [
     `Fonte: ${sources.join('; ')}.`,
     SCOPE_NOTES[filter.scope ?? 'federal'],
