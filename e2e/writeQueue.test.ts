@@ -39,7 +39,7 @@ function userActions(works, meant) {
     },
     deleteNote(choice) {
       const id = pick(meant.notes, choice);
-      return meant.notes.delete(id) && { kind: 'deleteNote', id };
+      return meant.notes.delete(id) && { kind: 'deleteNote', id, ...on(0) };
     },
     noteOnNothing(choice) {
       meant.refused.push(`perdida ${choice}`);

@@ -1,6 +1,14 @@
 import type { Clock, ErrorCode } from '@monitor-fiscal/domain';
 import { v4 as uuid } from 'uuid';
-import { type CallApi, laneOf, type QueuedWrite, sendWrite, verdictOn, type Write } from './writes';
+import {
+  type CallApi,
+  laneOf,
+  type QueuedWrite,
+  sendWrite,
+  verdictOn,
+  type Write,
+  writeSchema,
+} from './writes';
 import type { WriteShelf } from './writeShelf';
 
 export interface QueuePorts {
@@ -38,7 +46,12 @@ export class WriteQueue {
     await this.change(async entries => {
       const now = clock();
       const key = shelf.keyAfter(entries[entries.length - 1]?.key, now, uuid());
-      const entry = { key, write, madeAt: now.toISOString(), refusal: null };
+      const entry = {
+        key,
+        write: writeSchema.parse(write),
+        madeAt: now.toISOString(),
+        refusal: null,
+      };
       await shelf.put(entry);
       return [...entries, entry];
     });

@@ -67,8 +67,10 @@ export const overlayRules: Overlay<AlertRule> = (items, { write, madeAt }, autho
         localName: write.name,
         localProgramId: write.programId,
       });
-    case 'editRule':
-      return changed<AlertRule>(items, write.id, write.changes);
+    case 'editRule': {
+      const retargeted = 'entityId' in write.changes && { target: null, localName: write.name };
+      return changed<AlertRule>(items, write.id, { ...write.changes, ...retargeted });
+    }
     case 'deleteRule':
       return items.filter(({ id }) => id !== write.id);
     default:

@@ -21,12 +21,12 @@ const note = z.object({
   text: z.string(),
 });
 
-const writeSchema = z.discriminatedUnion('kind', [
+export const writeSchema = z.discriminatedUnion('kind', [
   target.extend({ kind: z.literal('watch'), id, name }),
   target.extend({ kind: z.literal('unwatch'), name }),
   note.extend({ kind: z.literal('addNote') }),
   note.extend({ kind: z.literal('editNote') }),
-  z.object({ kind: z.literal('deleteNote'), id, name }),
+  z.object({ kind: z.literal('deleteNote'), id, name, entityId: id }),
   z.object({ kind: z.literal('addRule'), id, name, rule, programId: z.string().optional() }),
   z.object({ kind: z.literal('editRule'), id, name, changes: tracking.ruleChangesSchema }),
   z.object({ kind: z.literal('deleteRule'), id, name }),

@@ -40,7 +40,7 @@ export const alertFactSchema = z.discriminatedUnion('kind', [
 ]);
 export type AlertFact = z.infer<typeof alertFactSchema>;
 
-const STATUS_WORDS: Record<WorkStatus, Bilingual> = {
+export const STATUS_WORDS: Record<WorkStatus, Bilingual> = {
   not_started: { pt: 'não iniciada', en: 'not started' },
   in_progress: { pt: 'em andamento', en: 'in progress' },
   delayed: { pt: 'atrasada', en: 'delayed' },
