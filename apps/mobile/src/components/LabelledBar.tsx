@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { type Tone, tones } from '../theme';
+import { AppText } from './AppText';
+import { styles } from './LabelledBar.styles';
+import { TextOrNode } from './TextOrNode';
+
+interface Props {
+  label?: string;
+  /** Says in words or figures what the bar shows. */
+  value?: ReactNode;
+  /** From 0 to 1, and capped there. Null leaves the track empty. */
+  fraction: number | null;
+  tone?: Tone;
+  color?: string;
+}
+
+export function LabelledBar({ label, value, fraction, tone = 'primary', color }: Props) {
+  const share = Math.min(Math.max(fraction || 0, 0), 1);
+  return (
+    <View style={styles.bar}>
+      {(label !== undefined || value !== undefined) && (
+        <View style={styles.words}>
+          <AppText variant="small" tone="muted" style={styles.label}>
+            {label}
+          </AppText>
+          <TextOrNode variant="smallStrong">{value}</TextOrNode>
+        </View>
+      )}
+      <View aria-hidden style={styles.track}>
+        {share > 0 && (
+          <View
+            style={[
+              styles.fill,
+              { width: `${share * 100}%`, backgroundColor: color ?? tones[tone].fill },
+            ]}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

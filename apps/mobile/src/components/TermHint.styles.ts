@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../theme';
+
+export const styles = StyleSheet.create({
+  // The target is 44 points high, but takes only a line of text's room.
+  term: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: space.xs,
+    marginVertical: -12,
+    paddingVertical: 12,
+  },
+  iconOnly: { justifyContent: 'flex-end' },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { AppText } from '../AppText';
+import { styles } from './Chart.styles';
+
+interface Props {
+  label: string;
+  color: string;
+  dashed?: boolean;
+  value?: string;
+  negative?: boolean;
+}
+
+export function LegendRow({ label, color, dashed, value, negative }: Props) {
+  return (
+    <View style={styles.legendRow}>
+      <View style={styles.legendKey}>
+        <View style={[styles.swatch, dashed && styles.dash, { backgroundColor: color }]} />
+        <AppText variant="small" tone="muted" style={styles.legendLabel}>
+          {label}
+        </AppText>
+      </View>
+      {value !== undefined && (
+        <AppText variant="smallStrong" tone={negative ? 'bad' : 'neutral'}>
+          {value}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+import { getHome } from '@monitor-fiscal/domain/home';
+import { readOf } from '../api/reads';
+
+export const homeSummary = readOf(getHome);

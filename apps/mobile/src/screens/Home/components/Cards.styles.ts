@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { colors, space } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  tappableBar: { justifyContent: 'center' },
+  bars: { gap: 12, paddingTop: space.xs },
+  thisMonth: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginTop: space.xs,
+    marginBottom: -12,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+  fills: { flex: 1 },
+  terms: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    rowGap: space.lg,
+    paddingTop: space.xs,
+  },
+  source: { gap: 2, paddingVertical: space.xs },
+});
