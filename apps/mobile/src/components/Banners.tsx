@@ -58,7 +58,7 @@ export function ScrollingBanners({ sources }: { sources?: readonly SourceId[] })
       <GraceBanner />
       {sources && <SourceBanner sources={sources} />}
       {municipality.fictional && (
-        <AppText variant="caption" tone="muted" centered style={styles.fictional}>
+        <AppText variant="axis" tone="muted" centered style={styles.fictional}>
           {t('fictional')}
         </AppText>
       )}

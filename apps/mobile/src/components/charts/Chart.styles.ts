@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space, tones } from '../../theme';
+import { colors, hasLargeText, radius, space, tones } from '../../theme';
 import { PLOT_HEIGHT } from './series';
 
 export const styles = StyleSheet.create({
@@ -21,8 +21,6 @@ export const styles = StyleSheet.create({
   plot: { position: 'absolute', right: 0, height: PLOT_HEIGHT },
   touch: { position: 'absolute', right: 0, height: '100%' },
   layer: { position: 'absolute', left: 0 },
-  // gifted-charts leaves this much above its tallest bar.
-  bars: { top: -10 },
   band: {
     position: 'absolute',
     height: '100%',
@@ -44,7 +42,8 @@ export const styles = StyleSheet.create({
     columnGap: space.sm,
     maxWidth: '100%',
   },
-  legendKey: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, gap: 6 },
+  legendKey: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
+  keyBesideValue: { flexGrow: 1, flexBasis: hasLargeText ? '100%' : 110 },
   legendLabel: { flexShrink: 1 },
   swatch: { width: 10, height: 10, borderRadius: radius.round },
   dash: { height: 2 },

@@ -14,6 +14,8 @@ interface Props extends ChartProps {
 }
 
 const WIDEST_BAR = 28;
+/** gifted-charts keeps room above the plot. Fixing its size lines the bars up with our axes. */
+const HEADROOM = 10;
 
 function Bars({ bars, plot, scale }: { bars: readonly Series[]; plot: Plot; scale: Scale }) {
   const slot = plot.width / plot.centres.length;
@@ -26,15 +28,16 @@ function Bars({ bars, plot, scale }: { bars: readonly Series[]; plot: Plot; scal
       return {
         value: value / scale.step,
         frontColor: value === 0 ? 'transparent' : tones[value < 0 ? 'bad' : tone].fill,
+        disablePress: true,
         spacing: index === bars.length - 1 ? gap : 0,
       };
     }),
   );
   return (
-    <View style={[styles.layer, styles.bars]}>
+    <View style={[styles.layer, { top: -HEADROOM, left: gap / 2 }]}>
       <BarChart
         data={data}
-        width={plot.width}
+        width={plot.width - gap / 2}
         height={stepHeight * scale.above}
         maxValue={scale.above}
         noOfSections={scale.above}
@@ -47,7 +50,8 @@ function Bars({ bars, plot, scale }: { bars: readonly Series[]; plot: Plot; scal
         barWidth={barWidth}
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}
-        initialSpacing={gap / 2}
+        initialSpacing={0}
+        yAxisExtraHeight={HEADROOM}
         endSpacing={0}
         yAxisLabelWidth={0}
         yAxisThickness={0}

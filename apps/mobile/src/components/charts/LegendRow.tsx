@@ -13,7 +13,7 @@ interface Props {
 export function LegendRow({ label, color, dashed, value, negative }: Props) {
   return (
     <View style={styles.legendRow}>
-      <View style={styles.legendKey}>
+      <View style={[styles.legendKey, value !== undefined && styles.keyBesideValue]}>
         <View style={[styles.swatch, dashed && styles.dash, { backgroundColor: color }]} />
         <AppText variant="small" tone="muted" style={styles.legendLabel}>
           {label}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, space } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  tappableBar: { justifyContent: 'center' },
+  tappableBar: { justifyContent: 'center', paddingVertical: space.xs },
   bars: { gap: 12, paddingTop: space.xs },
   thisMonth: {
     flexDirection: 'row',

@@ -1,0 +1,3 @@
+<resources>
+    <color name="indigo">#6164F0</color>
+</resources>
