@@ -1,3 +1,4 @@
+import { Refusal } from '@monitor-fiscal/domain';
 import { getHome } from '@monitor-fiscal/domain/home';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, standIn } from '../../testing';
@@ -19,15 +20,13 @@ test('a page shows a skeleton until its reply comes', async () => {
 });
 
 test('a failed first load names the cause, and can be tried again', async () => {
+  standIn.serve(getHome, () => Promise.reject(new Refusal('internal_error', 'Simulated')));
   await renderApp();
-  await screen.findByText(TOTAL);
-  standIn.refuse('internal_error');
-  await fireEvent.press(screen.getByRole('tab', { name: 'Obras' }));
   expect(await screen.findByText(/O servidor teve um problema/)).toBeOnTheScreen();
 
-  standIn.recover();
+  standIn.serve(getHome, () => fixtureHome(standIn.today));
   await press('Tentar de novo');
-  await screen.findByRole('button', { name: 'Atualizar', busy: false });
+  await screen.findByText(TOTAL);
   expect(screen.queryByText(/O servidor teve um problema/)).toBeNull();
 });
 

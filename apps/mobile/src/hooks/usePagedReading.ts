@@ -11,6 +11,8 @@ import type { Reading, ReadingOptions } from './useReading';
 type ListEndpoint = Endpoint & { reply: z.ZodType<Page<unknown>> };
 type ItemOf<E extends ListEndpoint> = z.output<E['reply']>['items'][number];
 
+const pageIn = <Item>(copy: Copy<unknown>) => copy.reply as Page<Item>;
+
 export interface Paging {
   hasMore: boolean;
   loadingMore: boolean;
@@ -28,7 +30,6 @@ export function usePagedReading<E extends ListEndpoint>(
 ): PagedReading<ReplyOf<E>, ItemOf<E>> {
   const { endpoint, parts } = read;
   const queryKey = keyOf(read, 'pages');
-  const pageIn = (copy: Copy<unknown>) => copy.reply as Page<ItemOf<E>>;
 
   const query = useInfiniteQuery({
     queryKey,
@@ -49,7 +50,7 @@ export function usePagedReading<E extends ListEndpoint>(
 
   const held = query.data?.pages;
   const pages = held?.every(copy => isSoundCopy(endpoint, copy)) ? held : undefined;
-  const items = useMemo(() => pages?.flatMap(copy => pageIn(copy).items) ?? [], [pages]);
+  const items = useMemo(() => pages?.flatMap(copy => pageIn<ItemOf<E>>(copy).items) ?? [], [pages]);
 
   return {
     data: pages?.[0]?.reply,

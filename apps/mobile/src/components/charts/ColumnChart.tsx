@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { tones } from '../../theme';
 import { styles } from './Chart.styles';
 import { ChartFrame, type ChartProps } from './ChartFrame';
+import { Decoration } from './Decoration';
 import { Lines } from './Lines';
 import type { Scale } from './scale';
 import { type Plot, PLOT_HEIGHT, type Series } from './series';
@@ -28,13 +28,12 @@ function Bars({ bars, plot, scale }: { bars: readonly Series[]; plot: Plot; scal
       return {
         value: value / scale.step,
         frontColor: value === 0 ? 'transparent' : tones[value < 0 ? 'bad' : tone].fill,
-        disablePress: true,
         spacing: index === bars.length - 1 ? gap : 0,
       };
     }),
   );
   return (
-    <View style={[styles.layer, { top: -HEADROOM, left: gap / 2 }]}>
+    <Decoration style={[styles.layer, { top: -HEADROOM, left: gap / 2 }]}>
       <BarChart
         data={data}
         width={plot.width - gap / 2}
@@ -61,7 +60,7 @@ function Bars({ bars, plot, scale }: { bars: readonly Series[]; plot: Plot; scal
         disableScroll
         disablePress
       />
-    </View>
+    </Decoration>
   );
 }
 

@@ -5,6 +5,7 @@ import { PieChart } from 'react-native-gifted-charts';
 import { useFormats } from '../../hooks/useFormats';
 import { categoryColors, colors, tones } from '../../theme';
 import { styles } from './Chart.styles';
+import { Decoration } from './Decoration';
 import { LegendRow } from './LegendRow';
 
 interface Slice {
@@ -35,7 +36,7 @@ export function DonutChart({ title, slices }: { title: string; slices: readonly 
   return (
     <View role="group" aria-label={title} style={styles.chart}>
       {hasShares && (
-        <View aria-hidden style={styles.donut}>
+        <Decoration style={styles.donut}>
           <PieChart
             donut
             radius={68}
@@ -45,7 +46,7 @@ export function DonutChart({ title, slices }: { title: string; slices: readonly 
               .filter(slice => slice.cents > 0)
               .map(({ cents, color }) => ({ value: cents / total, color }))}
           />
-        </View>
+        </Decoration>
       )}
       <View style={styles.legend}>
         {shown.map(({ label, cents, color }, index) => (

@@ -4,6 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../api/failure';
 import { askToConfirm } from '../../stores/confirmation';
+import { AppText } from '../AppText';
 import { ActionButton } from '../Buttons';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
@@ -29,7 +30,7 @@ export function FormPage<Typed extends FieldValues, Checked>(props: Props<Typed,
   const navigation = useNavigation();
   const [failure, setFailure] = useState<string>();
   const [saved, setSaved] = useState(false);
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, errors } = form.formState;
 
   usePreventRemove(isDirty && !saved, ({ data }) => {
     void askToConfirm({
@@ -69,6 +70,12 @@ export function FormPage<Typed extends FieldValues, Checked>(props: Props<Typed,
       {...header}
       footer={
         <>
+          {/* The field at fault may be scrolled out of view. */}
+          {Object.keys(errors).length > 0 && (
+            <AppText variant="small" tone="bad" centered>
+              {t('form.notSent')}
+            </AppText>
+          )}
           {failure !== undefined && <Notice tone="bad">{failure}</Notice>}
           <ActionButton
             label={saveLabel ?? t('save')}
