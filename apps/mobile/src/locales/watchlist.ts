@@ -6,7 +6,7 @@ export const watchlist = defineWording({
     watch: 'Acompanhar',
     empty: 'Você ainda não acompanha nada',
     emptyHint: 'Abra um repasse, uma emenda, uma obra ou um indicador e toque em “Acompanhar”.',
-    swipeHint: 'Para remover um item, deslize-o para a esquerda ou toque no X.',
+    swipeHint: 'Para remover, deslize para a esquerda.',
     remove: 'Deixar de acompanhar {{name}}',
     removed: 'Item removido da lista',
     undo: 'Desfazer',
@@ -39,6 +39,7 @@ export const watchlist = defineWording({
     refused: {
       toast: 'Uma alteração sua não foi aceita.',
       copy: 'Copiar texto',
+      dailyLimit: 'Você chegou ao limite de mensagens por dia. Envie de novo amanhã.',
       watch: 'O item não entrou na lista',
       unwatch: 'O item não saiu da lista',
       addNote: 'A anotação não foi salva',
@@ -55,7 +56,7 @@ export const watchlist = defineWording({
     watch: 'Watch',
     empty: 'You are not watching anything yet',
     emptyHint: 'Open a transfer, an amendment, a work or an indicator and tap “Watch”.',
-    swipeHint: 'To remove an item, swipe it to the left or tap the X.',
+    swipeHint: 'To remove an item, swipe it to the left.',
     remove: 'Stop watching {{name}}',
     removed: 'Removed from the Watchlist',
     undo: 'Undo',
@@ -88,6 +89,7 @@ export const watchlist = defineWording({
     refused: {
       toast: 'One of your changes was not accepted.',
       copy: 'Copy text',
+      dailyLimit: 'You have reached the daily limit of messages. Send it again tomorrow.',
       watch: 'The item was not added',
       unwatch: 'The item was not removed',
       addNote: 'The note was not saved',

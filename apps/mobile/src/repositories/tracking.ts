@@ -1,5 +1,6 @@
 import { type Endpoint, MAX_PAGE_SIZE, type Page } from '@monitor-fiscal/domain';
 import type { Member } from '@monitor-fiscal/domain/accounts';
+import { getHome } from '@monitor-fiscal/domain/home';
 import * as tracking from '@monitor-fiscal/domain/tracking';
 import type * as z from 'zod';
 import { callApi } from '../api/client';
@@ -95,7 +96,7 @@ export async function markAlertsReadUpTo(upTo: string): Promise<void> {
   await reloadInbox();
 }
 
-export const reloadInbox = () => reloadReadings(tracking.listAlertEvents);
+export const reloadInbox = () => reloadReadings(tracking.listAlertEvents, getHome);
 
 export const savePushToken = (body: tracking.PushToken) =>
   callApi(tracking.savePushToken, { body });

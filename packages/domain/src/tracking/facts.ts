@@ -90,7 +90,10 @@ export function describeFact(fact: AlertFact): Bilingual {
     }
     case 'status': {
       const [was, is] = [STATUS_WORDS[fact.was], STATUS_WORDS[fact.is]];
-      return { pt: `Passou de ${was.pt} para ${is.pt}`, en: `Went from ${was.en} to ${is.en}` };
+      return {
+        pt: `Estava ${was.pt} e agora está ${is.pt}`,
+        en: `Went from ${was.en} to ${is.en}`,
+      };
     }
     case 'overdue': {
       const day = formatBrazilianDay(fact.plannedEnd);

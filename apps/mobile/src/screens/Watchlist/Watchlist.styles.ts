@@ -15,11 +15,14 @@ export const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   underRow: {
     width: 120,
+    margin: space.xs,
+    borderRadius: radius.md,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: tones.bad.text,
   },
   marks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  remark: { maxWidth: '100%' },
   note: { gap: space.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
 });

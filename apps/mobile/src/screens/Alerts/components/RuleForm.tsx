@@ -1,9 +1,5 @@
 import { ENTITY_TYPES, type EntityType } from '@monitor-fiscal/domain';
-import {
-  CONDITIONS_FOR,
-  describeRule,
-  parseTypedPercentage,
-} from '@monitor-fiscal/domain/tracking';
+import { CONDITIONS_FOR, describeRule } from '@monitor-fiscal/domain/tracking';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, FilterChips, MenuSection, Notice, SwitchRow } from '../../../components';
 import { FieldFrame, FormField, FormPage, useCheckedForm } from '../../../components/forms';
@@ -47,7 +43,7 @@ export function RuleForm({ initial, item, existing }: Props) {
   const choices = item ? [item] : watched;
   const itemName = choices.find(each => each.entityId === entityId)?.name ?? null;
   const name = itemName ?? t(`module.${entityType}`);
-  const threshold = parseTypedPercentage(typed.threshold);
+  const threshold = ruleFormSchema.safeParse(typed).data?.threshold ?? null;
 
   async function confirmRemoval(rule: ShownRule) {
     const question = { title: t('editor.deleteTitle'), message: t('editor.deleteMessage') };
@@ -55,7 +51,9 @@ export function RuleForm({ initial, item, existing }: Props) {
       await askToConfirm({ ...question, confirmLabel: t('watchlist:delete'), destructive: true })
     ) {
       form.reset();
-      await remove(rule, name).then(removed => removed && goBack());
+      if (await remove(rule, name)) {
+        goBack();
+      }
     }
   }
 
@@ -130,7 +128,7 @@ export function RuleForm({ initial, item, existing }: Props) {
           destructive
           icon="trash-can-outline"
           label={t('editor.delete')}
-          onPress={() => confirmRemoval(existing)}
+          onPress={() => void confirmRemoval(existing)}
         />
       )}
     </FormPage>

@@ -23,10 +23,17 @@ function RefusedWrite({ entry: { key, write, refusal } }: { entry: QueuedWrite }
       confirmLabel: t('common:form.discard'),
       destructive: true,
     });
+  async function discard() {
+    if (text === undefined || (await confirmLoss())) {
+      await discardWrite(key);
+    }
+  }
   return (
     <InfoCard>
       <Notice tone="warning" title={t(`refused.${write.kind}`)}>
-        {t(`common:failure.${refusal ?? 'unknown'}`)}
+        {write.kind === 'support' && refusal === 'limit_reached'
+          ? t('refused.dailyLimit')
+          : t(`common:failure.${refusal ?? 'unknown'}`)}
       </Notice>
       <AppText variant="smallStrong">
         {write.kind === 'support' ? write.subject : write.name}
@@ -40,7 +47,7 @@ function RefusedWrite({ entry: { key, write, refusal } }: { entry: QueuedWrite }
           kind="text"
           destructive
           label={t('common:form.discard')}
-          onPress={async () => (text === undefined || (await confirmLoss())) && discardWrite(key)}
+          onPress={() => void discard()}
         />
       </View>
     </InfoCard>

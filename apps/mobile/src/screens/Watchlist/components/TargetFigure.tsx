@@ -14,7 +14,7 @@ export function TargetFigure({ target }: { target: Target }) {
   const { day, percent, language } = useFormats();
   const strong = (text: string) => <AppText variant="smallStrong">{text}</AppText>;
   const remark = (text: string) => (
-    <AppText variant="caption" tone="muted">
+    <AppText variant="caption" tone="muted" style={styles.remark}>
       {text}
     </AppText>
   );
