@@ -1,1 +1,2 @@
 export * from './flag';
+export * from './rule';

@@ -1,7 +1,7 @@
 import type { Cents, Day } from '../core';
 
 /** Null always means that the source does not say. */
-interface ProgramInstalment {
+export interface ProgramInstalment {
   /** The FNS action id (`62079`), or a prefixed one (`fnde:pnae`, `fundeb:vaat`). */
   programId: string;
   /** The official name. It can change over the years, and two ids can share one. */
