@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import type { Tone } from '../theme';
+import { hasLargeText, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { InfoCard } from './InfoCard';
@@ -45,7 +45,7 @@ interface Words {
 function RowWords({ title, caption, icon, tone }: Words) {
   return (
     <>
-      {icon && <Icon name={icon} tone={tone ?? 'primary'} />}
+      {icon && !hasLargeText && <Icon name={icon} tone={tone ?? 'primary'} />}
       <View style={styles.words}>
         <AppText tone={tone}>{title}</AppText>
         {caption !== undefined && (

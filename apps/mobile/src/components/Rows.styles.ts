@@ -22,7 +22,7 @@ export const styles = StyleSheet.create({
     rowGap: space.xs,
   },
   // Below this width the amount drops under the words instead of squeezing them.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText ? '100%' : 140, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText ? '100%' : 104, gap: 2 },
   heading: { ...spread, paddingHorizontal: space.xs },
   fact: { ...spread, paddingVertical: space.xs },
   shrinks: { flexShrink: 1 },

@@ -34,7 +34,7 @@ export const home = defineWording({
     },
     budget: {
       label: 'Receitas e despesas',
-      unknown: 'Ainda não há contas publicadas para o município.',
+      unknown: 'Ainda não temos as contas do município.',
       result: 'resultado do ano, até {{month}}',
       revenue: 'Receitas',
       expense: 'Despesas',
@@ -119,7 +119,7 @@ export const home = defineWording({
     },
     budget: {
       label: 'Revenues & Expenses',
-      unknown: 'No accounts have been published for the municipality yet.',
+      unknown: 'We do not have the accounts yet.',
       result: "the year's result, through {{month}}",
       revenue: 'Revenue',
       expense: 'Expense',

@@ -44,6 +44,7 @@ export const styles = StyleSheet.create({
   },
   legendKey: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
   keyBesideValue: { flexGrow: 1, flexBasis: hasLargeText ? '100%' : 110 },
+  legendValue: { alignItems: 'flex-end' },
   legendLabel: { flexShrink: 1 },
   swatch: { width: 10, height: 10, borderRadius: radius.round },
   dash: { height: 2 },

@@ -52,7 +52,8 @@ export function DonutChart({ title, slices }: { title: string; slices: readonly 
         {shown.map(({ label, cents, color }, index) => (
           <LegendRow
             key={index}
-            label={hasShares ? `${label} · ${percent((cents / total) * 100)}` : label}
+            label={label}
+            share={hasShares ? percent((cents / total) * 100) : undefined}
             color={color}
             value={formatBrl(cents)}
             negative={cents < 0}

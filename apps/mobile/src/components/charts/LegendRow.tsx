@@ -8,9 +8,10 @@ interface Props {
   dashed?: boolean;
   value?: string;
   negative?: boolean;
+  share?: string;
 }
 
-export function LegendRow({ label, color, dashed, value, negative }: Props) {
+export function LegendRow({ label, color, dashed, value, negative, share }: Props) {
   return (
     <View style={styles.legendRow}>
       <View style={[styles.legendKey, value !== undefined && styles.keyBesideValue]}>
@@ -20,9 +21,16 @@ export function LegendRow({ label, color, dashed, value, negative }: Props) {
         </AppText>
       </View>
       {value !== undefined && (
-        <AppText variant="smallStrong" tone={negative ? 'bad' : 'neutral'}>
-          {value}
-        </AppText>
+        <View style={styles.legendValue}>
+          <AppText variant="smallStrong" tone={negative ? 'bad' : 'neutral'}>
+            {value}
+          </AppText>
+          {share !== undefined && (
+            <AppText variant="caption" tone="muted">
+              {share}
+            </AppText>
+          )}
+        </View>
       )}
     </View>
   );
