@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { space, TOUCH_TARGET } from '../../theme';
+
+export const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fills: { flex: 1 },
+  wraps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, flexBasis: 150 },
+  tight: { gap: space.xs },
+  padded: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  choice: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TOUCH_TARGET },
+});

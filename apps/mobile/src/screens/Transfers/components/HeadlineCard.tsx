@@ -1,0 +1,96 @@
+import {
+  calendarPeriod,
+  chartBars,
+  type Period,
+  type TransferPage,
+} from '@monitor-fiscal/domain/transfers';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, AppText, BigFigure, InfoCard, TermHint } from '../../../components';
+import { ColumnChart } from '../../../components/charts/ColumnChart';
+import { useFormats } from '../../../hooks/useFormats';
+import { useToday } from '../../../hooks/useToday';
+import { useTransfersSummary } from '../../../hooks/useTransfers';
+import { filterOf } from '../../../stores/transferView';
+import { capitalised } from '../../../utils/formats';
+import { usePeriodLabel } from '../usePeriodLabel';
+import { ComparisonLine } from './ComparisonLine';
+import type { ViewProps } from './viewProps';
+
+/** The period's total over its chart. One month is shown among its neighbours. */
+export function HeadlineCard({ view, page, onChange }: ViewProps & { page?: TransferPage }) {
+  const { t } = useTranslation('transfers');
+  const { month, shortMonth, monthName } = useFormats();
+  const today = useToday();
+  const labelOf = usePeriodLabel();
+  const { period } = view;
+  const chosenMonth = period.kind === 'month' ? period.start : null;
+  const chartPeriod: Period = chosenMonth
+    ? (view.zoomedFrom ?? calendarPeriod('year', chosenMonth))
+    : period;
+
+  const summary = useTransfersSummary(filterOf(view, today)).data;
+  const chart = useTransfersSummary(filterOf({ ...view, period: chartPeriod }, today)).data;
+  const bars = chart?.count ? chartBars(chart.months) : [];
+  // The list's own total comes first, so that the two agree even while one is being refreshed.
+  const total = page?.count ? page : summary;
+  if (!total?.count && bars.length === 0) {
+    return null;
+  }
+
+  const isMonthly = bars.length === chart?.months.length;
+  const openMonth = isMonthly ? chart.months.find(each => each.open)?.month : undefined;
+  const selected = bars.findIndex(bar => bar.key === chosenMonth);
+  const series = [
+    { label: t('chart.before'), tone: 'muted', values: bars.map(bar => bar.previousCents) },
+    { label: t('chart.now'), tone: 'primary', values: bars.map(bar => bar.cents) },
+  ] as const;
+
+  function choose(index: number) {
+    const key = bars[index]?.key;
+    if (key && isMonthly) {
+      onChange({ period: calendarPeriod('month', key), zoomedFrom: chartPeriod });
+    } else if (key) {
+      onChange({ period: calendarPeriod('year', `${key}-01`) });
+    }
+  }
+
+  return (
+    <InfoCard
+      label={t('headline.label')}
+      aside={<TermHint iconOnly term={t('headline.label')} explanation={t('headline.meaning')} />}
+    >
+      {total && (
+        <BigFigure
+          cents={total.totalCents ?? null}
+          caption={
+            total.totalCents === null ? undefined : t('headline.count', { count: total.count ?? 0 })
+          }
+        />
+      )}
+      {summary && <ComparisonLine comparison={summary.comparison} to={summary.to} />}
+      {bars.length > 0 && (
+        <ColumnChart
+          title={t('chart.title')}
+          columns={bars.map(({ key }) =>
+            isMonthly ? { label: shortMonth(key), name: capitalised(month(key)) } : { label: key },
+          )}
+          bars={series.filter(({ values }) => values.some(value => value !== null))}
+          selected={selected < 0 ? null : selected}
+          onSelect={choose}
+        />
+      )}
+      {openMonth && (!chosenMonth || chosenMonth === openMonth) && (
+        <AppText variant="caption" tone="muted">
+          {t('chart.open', { month: capitalised(monthName(openMonth)) })}
+        </AppText>
+      )}
+      {chosenMonth && (
+        <ActionButton
+          kind="text"
+          label={t('chart.zoomOut', { period: labelOf(chartPeriod).toLowerCase() })}
+          onPress={() => onChange({ period: chartPeriod, zoomedFrom: undefined })}
+        />
+      )}
+    </InfoCard>
+  );
+}

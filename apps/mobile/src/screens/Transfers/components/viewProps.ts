@@ -1,0 +1,6 @@
+import type { TransferView } from '../../../stores/transferView';
+
+export interface ViewProps {
+  view: TransferView;
+  onChange: (changes: Partial<TransferView>) => void;
+}

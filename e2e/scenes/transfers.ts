@@ -1,0 +1,64 @@
+import type { Scene } from '../harness/scene';
+
+const shows = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+const tap = (page, name) => page.getByRole('button', { name }).first().click();
+const search = (page, text) => page.getByLabel('Buscar repasse').fill(text);
+
+async function scrollTo(page, text) {
+  await shows(page, text);
+  const target = page.getByText(text).filter({ visible: true }).first();
+  await target.evaluate(element => element.scrollIntoView());
+}
+
+/** Opens a sheet, and lets it finish rising. */
+async function openSheet(page, button, text) {
+  await shows(page, 'Total do período');
+  await tap(page, button);
+  await shows(page, text);
+  await page.waitForTimeout(600);
+}
+
+async function openDetail(page) {
+  await search(page, 'teto mac');
+  await shows(page, /somando/);
+  await tap(page, /Teto MAC/);
+  await shows(page, 'Valor bruto');
+}
+
+const path = 'transfers';
+const lastYear = new Date().getFullYear() - 1;
+const meals = `transfers/programs/fnde%3Apnae?year=${lastYear}`;
+
+export const scenes: Scene[] = [
+  { name: 'transfers-health', path, reach: page => shows(page, 'Por programa') },
+  { name: 'transfers-shares', path, reach: page => scrollTo(page, 'Por programa') },
+  {
+    name: 'transfers-month',
+    path: 'transfers?fund=health&period=month',
+    reach: page => shows(page, /Ver tudo/),
+  },
+  {
+    name: 'transfers-education-list',
+    path: 'transfers?fund=education',
+    reach: page => scrollTo(page, 'Fora do total'),
+  },
+  { name: 'transfers-filter', path, reach: page => openSheet(page, 'Filtrar', 'Valor mínimo') },
+  { name: 'transfers-pass-on', path, reach: page => openSheet(page, 'Compartilhar', 'Planilha') },
+  {
+    name: 'transfers-search',
+    path,
+    reach: page => search(page, 'merenda').then(() => shows(page, /somando/)),
+  },
+  {
+    name: 'transfers-no-match',
+    path,
+    reach: page => search(page, '1,23').then(() => shows(page, 'Nenhum repasse encontrado')),
+  },
+  { name: 'transfers-detail', path, reach: openDetail },
+  { name: 'transfers-program', path: meals, reach: page => shows(page, /Parcelas de/) },
+  {
+    name: 'transfers-notice',
+    path: 'transfer-notice',
+    reach: page => shows(page, /Rascunho|Não encontramos/),
+  },
+];
