@@ -1,0 +1,37 @@
+import type { Scene } from '../harness/scene';
+
+/** Picks a filter, opens a row if one is named, and waits for the last text. */
+const via =
+  (filter, ...texts) =>
+  async page => {
+    await page.getByRole('radio', { name: filter }).click();
+    for (const text of texts.slice(0, -1)) {
+      await page.getByText(text).first().click();
+    }
+    await page.getByText(texts.at(-1)).first().waitFor();
+  };
+
+export const scenes: Scene[] = [
+  { name: 'amendments-list', path: 'amendments', reach: via('Todas', 'pagos de') },
+  {
+    name: 'amendments-reversal',
+    path: 'amendments',
+    reach: via('Relator', 'Relator Fictício', 'Estorno'),
+  },
+  {
+    name: 'amendments-blocked',
+    path: 'amendments',
+    reach: via('Especial', 'Iluminação pública', 'Valor previsto'),
+  },
+  { name: 'works-list', path: 'works', reach: via('Todas', 'UBS Jardim das Flores') },
+  {
+    name: 'works-delayed',
+    path: 'works',
+    reach: via('Atrasada', 'UBS Jardim das Flores', 'Sobre a obra'),
+  },
+  {
+    name: 'works-silent',
+    path: 'works',
+    reach: via('Não iniciada', 'UBS Vila Nova', 'Sobre a obra'),
+  },
+];
