@@ -1,6 +1,6 @@
 import type { Scene } from '../harness/scene';
 
-const showing = text => page => page.getByText(text).first().waitFor();
+const showing = text => page => page.getByText(text).filter({ visible: true }).first().waitFor();
 const scrollingTo = text => page =>
   page
     .getByText(text, { exact: true })

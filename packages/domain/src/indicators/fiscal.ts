@@ -15,7 +15,7 @@ export const FISCAL_INDICATORS = {
     label: { pt: 'Gasto com pessoal', en: 'Spending on staff' },
     explanation: {
       pt: 'A folha do Executivo em 12 meses, diante da receita corrente líquida. O alerta começa em 48,6%, e acima de 51,3% a lei restringe contratações e reajustes.',
-      en: "The executive's payroll over 12 months, against net current revenue. The warning starts at 48,6%, and above 51,3% the law restricts hiring and raises.",
+      en: "The executive's payroll over 12 months, against net current revenue. The warning starts at 48.6%, and above 51.3% the law restricts hiring and raises.",
     },
     limitIn: () => ({ max: 54, alert: 48.6 }),
     believable: [0, 200],

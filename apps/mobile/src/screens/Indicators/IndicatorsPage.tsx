@@ -2,7 +2,14 @@ import { MODULE_SOURCES } from '@monitor-fiscal/domain';
 import { INDICATOR_GROUPS, type IndicatorGroup } from '@monitor-fiscal/domain/indicators';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InfoCard, NothingHere, Page, SegmentedSwitch, SourceCredit } from '../../components';
+import {
+  AppText,
+  InfoCard,
+  NothingHere,
+  Page,
+  SegmentedSwitch,
+  SourceCredit,
+} from '../../components';
 import { useIndicators } from '../../hooks/useIndicators';
 import { IndicatorRow } from './components/IndicatorRow';
 
@@ -29,6 +36,9 @@ export function IndicatorsPage() {
           <NothingHere icon="gauge" title={t('empty')} message={t('emptyWhy')} />
         ) : (
           <>
+            <AppText variant="caption" tone="muted" centered>
+              {t('hint')}
+            </AppText>
             <InfoCard flush>
               {shown.map(indicator => (
                 <IndicatorRow key={indicator.id} indicator={indicator} />

@@ -1,4 +1,5 @@
 import type { Indicator } from '@monitor-fiscal/domain/indicators';
+import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
 import { useFormats } from '../../../hooks/useFormats';
 import { openRoute } from '../../../navigation/open';
@@ -14,7 +15,7 @@ export function IndicatorRow({ indicator }: { indicator: Indicator }) {
     <ListRow
       title={name}
       caption={onLines(period, limit)}
-      trailing={<IndicatorValue indicator={indicator} variant="strong" />}
+      trailing={<IndicatorValue indicator={indicator} variant="smallStrong" />}
       onPress={() => openRoute('IndicatorTrend', { id: indicator.id })}
     >
       <VerdictChip indicator={indicator} />
@@ -25,11 +26,12 @@ export function IndicatorRow({ indicator }: { indicator: Indicator }) {
 /** One year of an indicator that the screen has already named. */
 export function YearRow({ indicator }: { indicator: Indicator }) {
   const { period, limit } = useIndicatorWords(indicator);
+  const { t } = useTranslation('sources');
   const { sourceName } = useFormats();
   return (
     <ListRow
       title={period}
-      caption={onLines(limit, sourceName(indicator.sourceId))}
+      caption={onLines(limit, t('credit', { sources: sourceName(indicator.sourceId) }))}
       trailing={<IndicatorValue indicator={indicator} variant="smallStrong" />}
     >
       {indicator.verdict !== 'within' && <VerdictChip indicator={indicator} />}

@@ -16,6 +16,6 @@ export function IndicatorValue({ indicator, variant }: Props) {
   return variant === 'figure' ? (
     <BigFigure exact cents={indicator.value} />
   ) : (
-    <Money cents={indicator.value} />
+    <Money cents={indicator.value} variant={variant} />
   );
 }
