@@ -17,23 +17,24 @@ async function addNote(page, text) {
 }
 
 describeInBrowser('tracking', site => {
-  /** A member of a new organization, looking at a delayed work, whose writes can be cut off. */
-  async function onAWork() {
+  /** A member of a new organization, looking at a transfer, whose writes can be cut off. */
+  async function onATransfer() {
     const member = await withPassword(site, site.addOrganization(DEMO_TOWN));
     const [work] = (await member.get('/works?status=delayed')).body.items;
+    const [first, second] = (await member.get('/transfers?program=fnde:pnae')).body.items;
     const page = await site.signIn(member);
     const network = { cut: false };
     await page.route('**', route =>
       network.cut && isWrite(route.request()) ? route.abort() : route.fallback(),
     );
-    await page.goto(`/app/works/${work.id}`);
+    await page.goto(`/app/transfers/${first.id}`);
     await page.getByText('Nenhuma anotação ainda').waitFor();
     const held = async path => (await member.get(path)).body.items;
-    return { member, work, page, network, held };
+    return { member, work, second, page, network, held };
   }
 
   test('unsent writes survive a reload, and arrive as typed', async () => {
-    const { page, network, held } = await onAWork();
+    const { page, network, held } = await onATransfer();
     const text = "<b>=SOMA(A1)</b> '; drop table notes; 🏥";
     network.cut = true;
     await addNote(page, text);
@@ -48,13 +49,13 @@ describeInBrowser('tracking', site => {
     await expect.poll(() => page.getByText('Aguardando envio').count(), patiently).toBe(0);
     expect([await held('/notes'), await held('/watch')]).toMatchObject([
       [{ text }],
-      [{ entityType: 'work' }],
+      [{ entityType: 'transfer' }],
     ]);
     expect([await shown(page, text).isVisible(), page.errors]).toEqual([true, []]);
   });
 
   test('an unsent note waits out a lapse, while support stays open', async () => {
-    const { member, page, network, held } = await onAWork();
+    const { member, page, network, held } = await onATransfer();
     const suspend = suspended =>
       site.db
         .updateTable('organizations')
@@ -79,8 +80,8 @@ describeInBrowser('tracking', site => {
   });
 
   test('an alert shows up by itself, and opens its item', async () => {
-    const { member, work, page, held } = await onAWork();
-    await press(page, 'button', 'Criar alerta');
+    const { member, work, page, held } = await onATransfer();
+    await page.goto(`/app/alerts/rule?entityType=work&entityId=${work.id}&name=UBS`);
     await press(page, 'radio', 'Prazo vencido');
     await press(page, 'button', 'Salvar');
     await expect.poll(() => held('/alert-rules'), patiently).toMatchObject([{ entityId: work.id }]);
@@ -96,7 +97,7 @@ describeInBrowser('tracking', site => {
   });
 
   test('a swipe removes a watched item, and undo brings it back', async () => {
-    const { member, work, page, held } = await onAWork();
+    const { member, work, page, held } = await onATransfer();
     await member.post('/watch', { entityType: 'work', entityId: work.id });
     await page.goto('/app/watchlist');
     const { x, y } = await shown(page, work.name).boundingBox();
@@ -111,10 +112,8 @@ describeInBrowser('tracking', site => {
   });
 
   test("one tap sets an alert on a program, and it shows on the program's other transfers", async () => {
-    const { member, page, held } = await onAWork();
-    const [first, second] = (await member.get('/transfers?program=fnde:pnae')).body.items;
+    const { second, page, held } = await onATransfer();
     const name = 'Avisar quando este programa pagar';
-    await page.goto(`/app/transfers/${first.id}`);
     await press(page, 'switch', name);
     await expect
       .poll(() => held('/alert-rules'), patiently)

@@ -130,6 +130,28 @@ export const scenes: Scene[] = [
       await shows('entre 0 e 100')(page);
     },
   },
+  {
+    name: 'tracking-panel-waiting',
+    path: 'transfers',
+    async reach(page) {
+      await page
+        .getByRole('button', { name: /R\$/ })
+        .filter({ hasText: /Parcela/ })
+        .first()
+        .click();
+      await shows('Nenhuma anotação')(page);
+      await page.route('**/*', route =>
+        route.request().method() === 'GET' ? route.fallback() : route.abort(),
+      );
+      await press(page, 'switch', 'Acompanhar');
+      await press(page, 'button', 'Adicionar anotação');
+      await page
+        .getByRole('textbox', { name: 'Anotação' })
+        .fill('Conferir com o extrato do banco.');
+      await press(page, 'button', 'Salvar');
+      await page.getByRole('button', { name: 'Editar anotação' }).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'tracking-note', path: notePath, reach: shows('0 de 2.000') },
   {
     name: 'tracking-note-refused',

@@ -40,6 +40,15 @@ export function InboxList({ controls }: { controls: ReactNode }) {
   const { dayHeading, language } = useFormats();
   const timeZone = useTimeZone();
   const { reading, markRead, markAllRead } = useAlertInbox();
+  const drawMarkAll = ({ unread }: { unread: number }) =>
+    unread > 0 && (
+      <ActionButton
+        kind="text"
+        icon="check-all"
+        label={t('inbox.markAll', { count: unread })}
+        onPress={markAllRead}
+      />
+    );
   return (
     <ListPage
       title={t('title')}
@@ -48,16 +57,7 @@ export function InboxList({ controls }: { controls: ReactNode }) {
       items={reading.items}
       keyOf={alert => alert.id}
       headingOf={alert => dayHeading(dayIn(timeZone, new Date(alert.firedAt)))}
-      summary={({ unread }) =>
-        unread > 0 && (
-          <ActionButton
-            kind="text"
-            icon="check-all"
-            label={t('inbox.markAll', { count: unread })}
-            onPress={markAllRead}
-          />
-        )
-      }
+      summary={drawMarkAll}
       renderItem={alert => (
         <ListRow
           dot={alert.read ? 'muted' : 'primary'}
