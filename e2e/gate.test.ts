@@ -22,6 +22,12 @@ const storedReadings = page => page.evaluate('localStorage.getItem("readings") ?
 const comeBackToApp = page =>
   page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
 
+/** A background request may hear the news first, and take the tabs away before the tap. */
+async function openTabAndSee(page, tab, text) {
+  await Promise.race([openTab(page, tab), see(page, text)]);
+  await see(page, text);
+}
+
 function recordDataRequests(page) {
   const paths = [];
   page.on('request', request => {
@@ -57,8 +63,7 @@ describeInBrowser('the subscription gate', site => {
     const { admin, member, moveEndTo } = await organization(100);
     const page = await signInAndCache(member);
     await moveEndTo(-16);
-    await openTab(page, 'Repasses');
-    await see(page, INACTIVE);
+    await openTabAndSee(page, 'Repasses', INACTIVE);
     await see(page, admin.email);
     expect(await page.getByText(/R\$/).count()).toBe(0);
     expect(await storedReadings(page)).not.toContain('Cents');
@@ -85,8 +90,8 @@ describeInBrowser('the subscription gate', site => {
   test('while inactive, neither the back button nor a deep link shows or asks for data', async () => {
     const { member, moveEndTo } = await organization(100);
     const page = await signInAndCache(member);
-    await openTab(page, 'Repasses');
     await openTab(page, 'Emendas');
+    await openTab(page, 'Repasses');
     await seeFigures(page);
     await moveEndTo(-16);
     await comeBackToApp(page);
@@ -189,16 +194,18 @@ describeInBrowser('the subscription gate', site => {
     const latecomer = await site.newPhone();
     await latecomer.goto(pathname + hash);
     await see(latecomer, 'Este link venceu ou já foi usado');
+    const { inviteUrl } = (await admin.post('/org/members', { email: 'outra@teste.example' })).body;
+    await latecomer.goto(pathname + new URL(inviteUrl).hash);
+    await see(latecomer, 'outra@teste.example');
 
     await adminPage.reload();
     await tap(adminPage, 'Atualizar');
-    await shown(adminPage, 'Aguardando resposta').waitFor({ state: 'hidden' });
+    await see(adminPage, 'outra@teste.example');
     await tap(adminPage, email);
     await tap(adminPage, 'Remover da organização');
     await tap(adminPage, /^Remover$/);
     await see(adminPage, 'não tem mais acesso');
-    await openTab(page, 'Repasses');
-    await see(page, 'Seu acesso foi removido');
+    await openTabAndSee(page, 'Repasses', 'Seu acesso foi removido');
     await expect.poll(() => page.evaluate('Object.keys(localStorage)')).toEqual([]);
   });
 

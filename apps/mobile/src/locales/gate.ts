@@ -10,14 +10,14 @@ export const gate = defineWording({
     requestRenewal: 'Pedir renovação',
     renewalSubject: 'Renovação da assinatura',
     renewalBody:
-      'Olá. Queremos renovar a assinatura de {{organization}} ({{town}}), com vencimento em {{ends}}. Por favor, enviem a proposta e os próximos passos.',
+      'Olá. Queremos renovar nossa assinatura, com vencimento em {{ends}}. Por favor, enviem a proposta e os próximos passos.\n\n{{organization}} ({{town}})',
     resumeBody:
-      'Olá. A assinatura de {{organization}} ({{town}}) está suspensa. Por favor, informem o que é preciso para retomar o acesso.',
+      'Olá. Nossa assinatura está suspensa. Por favor, informem o que é preciso para retomar o acesso.\n\n{{organization}} ({{town}})',
     inactiveTitle: 'Assinatura inativa, fale com o seu administrador',
     inactiveAdminTitle: 'Assinatura inativa',
-    lapsed: 'A assinatura de {{organization}} venceu em {{ends}}.',
-    suspended: 'A assinatura de {{organization}} está suspensa.',
-    inactive: 'O acesso de {{organization}} foi interrompido.',
+    lapsed: 'A assinatura venceu em {{ends}}.',
+    suspended: 'A assinatura está suspensa.',
+    inactive: 'O acesso foi interrompido.',
     connectTitle: 'Conecte-se para continuar',
     lapsedOffline:
       'Pelo que este aparelho sabe, o acesso terminou em {{lastDay}}. Precisamos de internet para ver se houve renovação.',
@@ -31,7 +31,7 @@ export const gate = defineWording({
     adminsFailed: 'Não foi possível buscar. Toque para tentar de novo.',
     noAdmin: 'Ninguém no momento. Fale com o suporte.',
     askSubject: 'Assinatura do Monitor Fiscal',
-    askBody: 'Olá. Você pode verificar a assinatura do Monitor Fiscal de {{organization}}?',
+    askBody: 'Olá. Você pode verificar a nossa assinatura do Monitor Fiscal ({{organization}})?',
     noMailApp: 'Este aparelho não tem um aplicativo de e-mail.',
   },
   en: {
@@ -48,9 +48,9 @@ export const gate = defineWording({
       'Hello. The subscription of {{organization}} ({{town}}) is suspended. Please tell us what is needed to restore access.',
     inactiveTitle: 'Subscription inactive, contact your administrator',
     inactiveAdminTitle: 'Subscription inactive',
-    lapsed: 'The subscription of {{organization}} ended on {{ends}}.',
-    suspended: 'The subscription of {{organization}} is suspended.',
-    inactive: 'Access for {{organization}} has stopped.',
+    lapsed: 'The subscription ended on {{ends}}.',
+    suspended: 'The subscription is suspended.',
+    inactive: 'Access has stopped.',
     connectTitle: 'Connect to continue',
     lapsedOffline:
       'As far as this device knows, access ended on {{lastDay}}. We need a connection to see whether it was renewed.',

@@ -9,7 +9,7 @@ export const members = defineWording({
     pending: 'Aguardando resposta',
     invited: 'Convidado',
     expired: 'Convite vencido',
-    validUntil: 'até {{time}}',
+    validUntil: 'link válido até {{time}}',
     you: 'você',
     roles: 'Todos veem os mesmos dados. Administradores também cuidam dos membros e da assinatura.',
     role: 'Papel',
@@ -72,7 +72,7 @@ export const members = defineWording({
     pending: 'Awaiting a reply',
     invited: 'Invited',
     expired: 'Invite expired',
-    validUntil: 'until {{time}}',
+    validUntil: 'link valid until {{time}}',
     you: 'you',
     roles:
       'Everyone sees the same data. Administrators also look after members and the subscription.',

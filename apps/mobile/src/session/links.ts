@@ -2,7 +2,7 @@ import { type AccountLink, parseAccountLink } from '@monitor-fiscal/domain/accou
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
-import { resetBrowserAddress } from '../device/browserAddress';
+import { resetBrowserAddress, watchBrowserAddress } from '../device/browserAddress';
 import { accountRepository } from '../repositories/account';
 import { useSession } from '../stores/session';
 import { showToast } from '../stores/toast';
@@ -27,13 +27,18 @@ export function useAccountLinkWatch(): void {
       url => openAccountLink(parseAccountLink(url ?? '')),
       () => openAccountLink(null),
     );
-    const listener = Linking.addEventListener('url', ({ url }) => {
+    function follow(url: string) {
       const link = parseAccountLink(url);
       if (link) {
         openAccountLink(link);
       }
-    });
-    return () => listener?.remove();
+    }
+    const listener = Linking.addEventListener('url', ({ url }) => follow(url));
+    const stopWatching = watchBrowserAddress(follow);
+    return () => {
+      listener?.remove();
+      stopWatching();
+    };
   }, []);
 }
 

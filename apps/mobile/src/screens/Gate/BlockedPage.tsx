@@ -18,7 +18,6 @@ import { styles } from './Gate.styles';
 function useVerdict() {
   const { t } = useTranslation('accounts');
   const access = useSession(state => state.access);
-  const { organization } = useMe();
   const { phase, ends, lastDay, isAdmin } = useSubscription();
   if (access !== 'inactive') {
     const reason =
@@ -32,7 +31,7 @@ function useVerdict() {
   return {
     confirmed: true,
     title: t(isAdmin ? 'gate.inactiveAdminTitle' : 'gate.inactiveTitle'),
-    reason: t(`gate.${cause}`, { organization: organization.name, ends }),
+    reason: t(`gate.${cause}`, { ends }),
   };
 }
 
@@ -41,6 +40,7 @@ export function BlockedPage() {
   const { t } = useTranslation('accounts');
   const { confirmed, title, reason } = useVerdict();
   const { isAdmin, requestRenewal } = useSubscription();
+  const { organization } = useMe();
   const { moment } = useFormats();
   const checkedAt = useSession(state => state.me?.checkedAt);
   const check = useAttempt();
@@ -58,6 +58,9 @@ export function BlockedPage() {
         <View style={styles.emblem}>
           <Icon name={confirmed ? 'lock-clock' : 'cloud-off-outline'} size={36} tone="warning" />
         </View>
+        <AppText variant="smallStrong" tone="muted" centered>
+          {organization.name}
+        </AppText>
         <AppText variant="heading" role="heading" centered>
           {title}
         </AppText>

@@ -5,7 +5,7 @@ export const styles = StyleSheet.create({
   fill: { flex: 1 },
   hidden: { display: 'none' },
   curtain: { position: 'absolute', inset: 0, backgroundColor: colors.header },
-  verdict: { alignItems: 'center', gap: space.sm, paddingVertical: space.md },
+  verdict: { alignItems: 'center', gap: space.sm, padding: space.md },
   emblem: {
     padding: space.md,
     marginBottom: space.sm,

@@ -69,7 +69,7 @@ describe('signing in', () => {
       await seeApp();
       standIn.goOffline();
       const body = { id: standIn.me.member.id, subject: 'Dúvida', body: 'Texto' };
-      await act(() => queueWrite({ kind: 'support', body }));
+      await act(() => queueWrite({ kind: 'support', ...body }));
       standIn.recover();
       standIn.refuse(code);
       await act(async () => checkStandingQuietly());

@@ -7,6 +7,7 @@ import { FieldFrame, FormField, FormPage, useCheckedForm } from '../../component
 import { goBack } from '../../navigation/open';
 import { memberRepository } from '../../repositories/members';
 import { onRefusal } from '../Settings/onRefusal';
+import { styles } from '../Settings/Settings.styles';
 import { EMAIL_INPUT } from '../SignIn/fields';
 import { InviteLink } from './components/InviteLink';
 
@@ -25,7 +26,7 @@ export function InviteMemberPage() {
         title={t('members.invite')}
         footer={<ActionButton kind="outlined" label={t('members.done')} onPress={goBack} />}
       >
-        <InfoCard>
+        <InfoCard style={styles.fields}>
           <InviteLink invitation={invitation} />
         </InfoCard>
       </Page>

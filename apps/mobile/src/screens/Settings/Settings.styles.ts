@@ -11,5 +11,6 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
+  shrinks: { flexShrink: 1 },
   fields: { gap: space.md },
 });

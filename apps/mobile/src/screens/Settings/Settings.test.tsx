@@ -24,7 +24,9 @@ test('signing out warns of unsent writes first, and works offline', async () => 
   await act(() =>
     queueWrite({
       kind: 'support',
-      body: { id: standIn.me.member.id, subject: 'Dúvida', body: 'Texto' },
+      id: standIn.me.member.id,
+      subject: 'Dúvida',
+      body: 'Texto',
     }),
   );
   await press('Sair');

@@ -23,5 +23,5 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   card: { ...cardSurface, gap: space.md, margin: space.md, marginTop: -OVERLAP, padding: space.md },
-  below: { gap: space.sm, paddingHorizontal: space.md },
+  below: { gap: 12, paddingHorizontal: space.md },
 });

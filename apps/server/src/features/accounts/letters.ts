@@ -12,7 +12,7 @@ const orByCode = ({ token }: IssuedLink, button: string) =>
 export const inviteLetter = (organizationName: string, link: IssuedLink) =>
   letter(
     `Convite para o Monitor Fiscal: ${organizationName}`,
-    `Você recebeu um convite de ${organizationName} para acompanhar os recursos federais do município no Monitor Fiscal.`,
+    `${organizationName} convidou você para acompanhar os recursos federais do município no Monitor Fiscal.`,
     `Para criar sua senha, abra o link:\n${link.url}`,
     orByCode(link, 'Tenho um convite'),
     `O convite vale por ${LINK_HOURS.invite / 24} dias e só pode ser usado uma vez. Se você não o esperava, ignore esta mensagem.`,

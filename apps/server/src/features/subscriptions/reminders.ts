@@ -20,25 +20,26 @@ export function reminderLetter(
 ) {
   const ends = formatBrazilianDay(subscriptionEnds);
   const lastDay = formatBrazilianDay(lastDayOfGrace(subscriptionEnds));
-  const ending = `A assinatura de ${name} vale até ${ends}. Sem renovação, a equipe mantém o acesso só até ${lastDay}.`;
-  const [subject, ...paragraphs] = {
+  const ending = `A assinatura da sua organização (${name}) vale até ${ends}. Sem renovação, a equipe mantém o acesso só até ${lastDay}.`;
+  const texts: Record<typeof phase, [string, ...string[]]> = {
     endsInAMonth: [`A assinatura do Monitor Fiscal vence em ${ends}`, ending],
     endsInAWeek: [`Últimos dias: a assinatura do Monitor Fiscal vence em ${ends}`, ending],
     grace: [
       `A assinatura do Monitor Fiscal venceu: acesso até ${lastDay}`,
-      `A assinatura de ${name} venceu em ${ends}. A equipe mantém o acesso até ${lastDay}; depois disso, os dados e os alertas param.`,
+      `A assinatura da sua organização (${name}) venceu em ${ends}. A equipe mantém o acesso até ${lastDay}; depois disso, os dados e os alertas param.`,
     ],
     lapsed: [
       'O acesso ao Monitor Fiscal foi interrompido',
-      `A assinatura de ${name} venceu em ${ends}, e o prazo de carência terminou em ${lastDay}.`,
+      `A assinatura da sua organização (${name}) venceu em ${ends}, e o prazo de carência terminou em ${lastDay}.`,
       NOTHING_IS_LOST,
     ],
     suspended: [
       'A assinatura do Monitor Fiscal foi suspensa',
-      `A assinatura de ${name} foi suspensa, e a equipe está sem acesso aos dados.`,
+      `A assinatura da sua organização (${name}) foi suspensa, e a equipe está sem acesso aos dados.`,
       NOTHING_IS_LOST,
     ],
-  }[phase] as [string, ...string[]];
+  };
+  const [subject, ...paragraphs] = texts[phase];
   return letter(subject, ...paragraphs, HOW_TO_RENEW);
 }
 

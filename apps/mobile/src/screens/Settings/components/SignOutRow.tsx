@@ -24,6 +24,10 @@ export function SignOutRow() {
     }
   }
   return (
-    <MenuRow icon="logout" title={t(attempt.busy ? 'signingOut' : 'signOut')} onPress={signOut} />
+    <MenuRow
+      icon="logout"
+      title={t(attempt.busy ? 'signingOut' : 'signOut')}
+      onPress={() => void signOut()}
+    />
   );
 }

@@ -28,7 +28,9 @@ export function SubscriptionSection() {
       <MenuSection label={t('subscription.title')}>
         <View style={styles.padded}>
           <View style={styles.heading}>
-            <AppText variant="strong">{organization.name}</AppText>
+            <AppText variant="strong" style={styles.shrinks}>
+              {organization.name}
+            </AppText>
             <StatusChip label={t(`subscription.${wording}.status`)} tone={tone} icon={icon} />
           </View>
           <AppText variant="small" tone="muted">
