@@ -32,7 +32,7 @@ export const FISCAL_INDICATORS = {
   },
   net_current_revenue: {
     unit: 'brl',
-    label: { pt: 'Receita corrente líquida', en: 'Net current revenue' },
+    label: { pt: 'Receita corrente líquida em 12 meses', en: 'Net current revenue over 12 months' },
     explanation: {
       pt: 'A receita regular dos últimos 12 meses. É a base dos limites de pessoal e de dívida.',
       en: 'Regular revenue over the last 12 months. The staff and debt limits are measured against it.',
