@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 /** Android reads at most 2 MB from storage in one row, and accents take two bytes. */
 export const MAX_CACHE_CHARACTERS = 1_500_000;
-export const MAX_CACHED_READINGS = 150;
+const MAX_CACHED_READINGS = 150;
 const MAX_CACHED_PAGES = 6;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];

@@ -29,7 +29,7 @@ const refreshPage = (reading: Reading<unknown>) =>
   Promise.all([reading.refresh(), reloadShownReadings()]);
 
 export function PageFrame(props: FrameProps & { children: ReactNode }) {
-  const { title, bell, actions = [], reading, footer, floating, children } = props;
+  const { title, actions = [], reading, footer, floating, children } = props;
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { aboveTabs } = usePlace();
@@ -46,7 +46,7 @@ export function PageFrame(props: FrameProps & { children: ReactNode }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      <PageHeader title={title} bell={bell} actions={[...actions, ...refresh]} />
+      <PageHeader title={title} actions={[...actions, ...refresh]} />
       <OfflineStrip updatedAt={reading?.updatedAt ?? null} />
       <View role="main" style={[styles.frame, !aboveTabs && { paddingBottom: bottom }]}>
         <View style={styles.frame}>

@@ -33,11 +33,9 @@ function Bell() {
 export interface HeaderProps {
   title: string;
   actions?: IconActionProps[];
-  /** By default, only a tab's first screen has the bell. */
-  bell?: boolean;
 }
 
-export function PageHeader({ title, actions = [], bell }: HeaderProps) {
+export function PageHeader({ title, actions = [] }: HeaderProps) {
   const { t } = useTranslation();
   const { canGoBack, aboveTabs } = usePlace();
   const { top } = useSafeAreaInsets();
@@ -61,7 +59,7 @@ export function PageHeader({ title, actions = [], bell }: HeaderProps) {
       {actions.map(action => (
         <IconAction key={action.label} tone="inverse" {...action} />
       ))}
-      {aboveTabs && (bell ?? !canGoBack) && <Bell />}
+      {aboveTabs && !canGoBack && <Bell />}
     </View>
   );
 }

@@ -16,7 +16,6 @@ export const sources = defineWording({
       'caixa-works': 'Obras da Caixa',
     },
     state: {
-      ok: 'Em dia',
       stale: 'Desatualizada',
       failing: 'Com falha',
       not_read: 'Ainda não lida',
@@ -44,7 +43,7 @@ export const sources = defineWording({
       sismob: 'Health Ministry works',
       'caixa-works': 'Caixa works',
     },
-    state: { ok: 'Up to date', stale: 'Stale', failing: 'Failing', not_read: 'Not read yet' },
+    state: { stale: 'Stale', failing: 'Failing', not_read: 'Not read yet' },
     banner: {
       stale: 'This data may be out of date.',
       failing: 'We are unable to read the official source.',
