@@ -31,11 +31,15 @@ const meals = `transfers/programs/fnde%3Apnae?year=${lastYear}`;
 
 export const scenes: Scene[] = [
   { name: 'transfers-health', path, reach: page => shows(page, 'Por programa') },
-  { name: 'transfers-shares', path, reach: page => scrollTo(page, 'Por programa') },
+  {
+    name: 'transfers-shares',
+    path,
+    reach: page => openSheet(page, /Ver os \d+ programas/, 'Abrir um programa'),
+  },
   {
     name: 'transfers-month',
     path: 'transfers?fund=health&period=month',
-    reach: page => shows(page, /Ver tudo/),
+    reach: page => shows(page, /Voltar para/),
   },
   {
     name: 'transfers-education-list',

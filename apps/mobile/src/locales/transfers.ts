@@ -7,7 +7,7 @@ export const transfers = defineWording({
     title: 'Repasses',
     funds: 'Área',
     bothFunds: 'Tudo',
-    reversal: 'Valor devolvido',
+    reversal: 'Estorno',
     period: {
       last30Days: 'Últimos 30 dias',
       last12Months: 'Últimos 12 meses',
@@ -18,7 +18,7 @@ export const transfers = defineWording({
     },
     search: {
       label: 'Buscar repasse',
-      placeholder: 'Valor, ordem ou programa',
+      placeholder: 'Valor ou programa',
       found_one: '{{count}} repasse, de {{total}}',
       found_other: '{{count}} repasses, somando {{total}}',
       everywhere: 'Em saúde e educação, em todos os anos.',
@@ -42,8 +42,8 @@ export const transfers = defineWording({
       title: 'Repasses ao longo do período',
       now: 'Neste período',
       before: 'Um ano antes',
-      open: '{{month}} ainda está incompleto.',
-      zoomOut: 'Ver tudo: {{period}}',
+      open: '{{month}} está incompleto; a barra cinza traz o mês inteiro.',
+      zoomOut: 'Voltar para: {{period}}',
     },
     gaps: {
       title: 'Faltam dados',
@@ -60,9 +60,7 @@ export const transfers = defineWording({
     shares: {
       label: 'Por programa',
       all: 'Ver os {{total}} programas',
-      less: 'Ver o resumo',
-      caption_one: '{{percent}} · {{count}} repasse',
-      caption_other: '{{percent}} · {{count}} repasses',
+      choose: 'Abrir um programa',
     },
     apart: {
       label: 'Fora do total',
@@ -123,7 +121,7 @@ export const transfers = defineWording({
     title: 'Transfers',
     funds: 'Fund',
     bothFunds: 'All',
-    reversal: 'Amount taken back',
+    reversal: 'Reversal',
     period: {
       last30Days: 'Last 30 days',
       last12Months: 'Last 12 months',
@@ -134,7 +132,7 @@ export const transfers = defineWording({
     },
     search: {
       label: 'Search transfers',
-      placeholder: 'Amount, order or program',
+      placeholder: 'Amount or program',
       found_one: '{{count}} transfer, of {{total}}',
       found_other: '{{count}} transfers, adding up to {{total}}',
       everywhere: 'In health and education, in all years.',
@@ -158,8 +156,8 @@ export const transfers = defineWording({
       title: 'Transfers over the period',
       now: 'This period',
       before: 'A year earlier',
-      open: '{{month}} is not complete yet.',
-      zoomOut: 'See all: {{period}}',
+      open: '{{month}} is not complete; the grey bar is the whole month.',
+      zoomOut: 'Back to: {{period}}',
     },
     gaps: {
       title: 'Some data is missing',
@@ -176,9 +174,7 @@ export const transfers = defineWording({
     shares: {
       label: 'By program',
       all: 'See all {{total}} programs',
-      less: 'See the summary',
-      caption_one: '{{percent}} · {{count}} transfer',
-      caption_other: '{{percent}} · {{count}} transfers',
+      choose: 'Open a program',
     },
     apart: {
       label: 'Not in the total',

@@ -1,11 +1,6 @@
 import { formatBrl, historyYears, yearOf } from '@monitor-fiscal/domain';
 import type { InstalmentFlag } from '@monitor-fiscal/domain/instalments';
-import {
-  programName,
-  type ProgramYear,
-  sourcesOf,
-  yearRange,
-} from '@monitor-fiscal/domain/transfers';
+import { programName, type ProgramYear, sourcesOf } from '@monitor-fiscal/domain/transfers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -103,7 +98,7 @@ export function ProgramPage({ params: { programId, ...params } }: RouteProps<'Tr
           <InfoCard>
             <ProgramWords of={program} />
             <BigFigure cents={program.paidCents} caption={t('program.paidIn', { year })} />
-            <ComparisonLine comparison={program.comparison} to={yearRange(year).to} />
+            <ComparisonLine comparison={program.comparison} totalCents={program.paidCents} />
           </InfoCard>
           {flags.map(flag => (
             <FlagNotice key={flag.key} flag={flag} />

@@ -9,5 +9,6 @@ export const styles = StyleSheet.create({
   half: { flexGrow: 1, flexBasis: 150 },
   tight: { gap: space.xs },
   padded: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  share: { justifyContent: 'center', minHeight: TOUCH_TARGET, paddingVertical: space.sm },
   choice: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TOUCH_TARGET },
 });

@@ -54,10 +54,11 @@ export function TransfersPage({ params }: Props) {
   const list = useTransferList(filter);
   // A search needs only to know which years are unread, and that holds for any text.
   const summary = useTransfersSummary(filterOf(view, today));
+  const range = rangeOf(view.period, today);
   const sources = sourcesOf(filter);
   const isWhole = view.scope === 'federal' && !isNarrowed(view);
   const flags = useInstalmentFlags().filter(
-    flag => isWhole && flag.fund === (view.fund ?? flag.fund),
+    flag => isWhole && flag.fund === (view.fund ?? flag.fund) && flag.lastPaidOn <= range.to,
   );
 
   const headingOf = ({ date, period }: Transfer) =>
@@ -98,13 +99,7 @@ export function TransfersPage({ params }: Props) {
                   <FlagNotice key={flag.key} flag={flag} opensProgram />
                 ))}
                 <SharesCard view={view} summary={summary.data} onChange={change} />
-                {isWhole && (
-                  <ApartCard
-                    fund={view.fund}
-                    range={rangeOf(view.period, today)}
-                    onChange={change}
-                  />
-                )}
+                {isWhole && <ApartCard fund={view.fund} range={range} onChange={change} />}
               </>
             )}
           </>

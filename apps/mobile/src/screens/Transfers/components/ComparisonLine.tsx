@@ -1,4 +1,4 @@
-import { type Day, formatShortBrl } from '@monitor-fiscal/domain';
+import { type Cents, formatShortBrl } from '@monitor-fiscal/domain';
 import { changeOnYearBefore, type TransfersSummary } from '@monitor-fiscal/domain/transfers';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,13 +8,13 @@ import { styles } from '../Transfers.styles';
 
 interface Props {
   comparison: TransfersSummary['comparison'] | undefined;
-  /** The period's last day. A comparison that stops before it says where. */
-  to: Day;
+  /** The figure above. A comparison of only part of it says which part. */
+  totalCents: Cents | null;
 }
 
 const ICONS = { more: 'trending-up', less: 'trending-down', same: 'trending-neutral' } as const;
 
-export function ComparisonLine({ comparison, to }: Props) {
+export function ComparisonLine({ comparison, totalCents }: Props) {
   const { t } = useTranslation('transfers');
   const { percent, day } = useFormats();
   const change = comparison ? changeOnYearBefore(comparison) : null;
@@ -35,7 +35,7 @@ export function ComparisonLine({ comparison, to }: Props) {
           {t(`comparison.${way}`, { percent: percent(Math.abs(change)) })}
         </AppText>
         <AppText variant="caption" tone="muted">
-          {t(comparison.through < to ? 'comparison.through' : 'comparison.whole', figures)}
+          {t(comparison.cents === totalCents ? 'comparison.whole' : 'comparison.through', figures)}
         </AppText>
       </View>
     </View>

@@ -1,5 +1,8 @@
+import { type Day, type Month, monthOf } from '@monitor-fiscal/domain';
 import {
   calendarPeriod,
+  openingPeriod,
+  rangeOf,
   chartBars,
   type Period,
   type TransferPage,
@@ -16,6 +19,11 @@ import { usePeriodLabel } from '../usePeriodLabel';
 import { ComparisonLine } from './ComparisonLine';
 import type { ViewProps } from './viewProps';
 
+function periodAround(month: Month, today: Day): Period {
+  const opening = openingPeriod(today);
+  return month >= monthOf(rangeOf(opening, today).from) ? opening : calendarPeriod('year', month);
+}
+
 /** The period's total over its chart. One month is shown among its neighbours. */
 export function HeadlineCard({ view, page, onChange }: ViewProps & { page?: TransferPage }) {
   const { t } = useTranslation('transfers');
@@ -24,9 +32,7 @@ export function HeadlineCard({ view, page, onChange }: ViewProps & { page?: Tran
   const labelOf = usePeriodLabel();
   const { period } = view;
   const chosenMonth = period.kind === 'month' ? period.start : null;
-  const chartPeriod: Period = chosenMonth
-    ? (view.zoomedFrom ?? calendarPeriod('year', chosenMonth))
-    : period;
+  const chartPeriod = chosenMonth ? (view.zoomedFrom ?? periodAround(chosenMonth, today)) : period;
 
   const summary = useTransfersSummary(filterOf(view, today)).data;
   const chart = useTransfersSummary(filterOf({ ...view, period: chartPeriod }, today)).data;
@@ -38,7 +44,9 @@ export function HeadlineCard({ view, page, onChange }: ViewProps & { page?: Tran
   }
 
   const isMonthly = bars.length === chart?.months.length;
-  const openMonth = isMonthly ? chart.months.find(each => each.open)?.month : undefined;
+  const openMonth = isMonthly
+    ? chart.months.find(each => each.open && each.previousCents !== null)?.month
+    : undefined;
   const selected = bars.findIndex(bar => bar.key === chosenMonth);
   const series = [
     { label: t('chart.before'), tone: 'muted', values: bars.map(bar => bar.previousCents) },
@@ -47,8 +55,14 @@ export function HeadlineCard({ view, page, onChange }: ViewProps & { page?: Tran
 
   function choose(index: number) {
     const key = bars[index]?.key;
+    if (key && key > today) {
+      return;
+    }
     if (key && isMonthly) {
-      onChange({ period: calendarPeriod('month', key), zoomedFrom: chartPeriod });
+      // These cut their first and last months short, so their bars are not the months' totals.
+      const cutsMonths = chartPeriod.kind === 'custom' || chartPeriod.kind === 'last30Days';
+      const zoomedFrom = cutsMonths ? undefined : chartPeriod;
+      onChange({ period: calendarPeriod('month', key), zoomedFrom });
     } else if (key) {
       onChange({ period: calendarPeriod('year', `${key}-01`) });
     }
@@ -67,7 +81,9 @@ export function HeadlineCard({ view, page, onChange }: ViewProps & { page?: Tran
           }
         />
       )}
-      {summary && <ComparisonLine comparison={summary.comparison} to={summary.to} />}
+      {summary && (
+        <ComparisonLine comparison={summary.comparison} totalCents={summary.totalCents} />
+      )}
       {bars.length > 0 && (
         <ColumnChart
           title={t('chart.title')}
@@ -80,7 +96,7 @@ export function HeadlineCard({ view, page, onChange }: ViewProps & { page?: Tran
         />
       )}
       {openMonth && (!chosenMonth || chosenMonth === openMonth) && (
-        <AppText variant="caption" tone="muted">
+        <AppText variant="caption" tone="muted" centered>
           {t('chart.open', { month: capitalised(monthName(openMonth)) })}
         </AppText>
       )}

@@ -8,12 +8,18 @@ import {
 } from '@monitor-fiscal/domain/transfers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, InfoCard, LabelledBar, ListRow, Money } from '../../../components';
+import { View } from 'react-native';
+import { ActionButton, AppText, InfoCard, LabelledBar, Money, Tappable } from '../../../components';
+import { BottomPanel } from '../../../components/BottomPanel';
 import { DonutChart } from '../../../components/charts/DonutChart';
 import { useFormats } from '../../../hooks/useFormats';
 import { useToday } from '../../../hooks/useToday';
 import { openRoute } from '../../../navigation/open';
+import { styles } from '../Transfers.styles';
 import type { ViewProps } from './viewProps';
+
+/** Few enough that the list is still near. The rest are in a sheet. */
+const SHOWN_AT_FIRST = 3;
 
 export function SharesCard({
   view,
@@ -24,47 +30,62 @@ export function SharesCard({
   const { language, percent } = useFormats();
   const today = useToday();
   const [listsAll, setListsAll] = useState(false);
-  if (!summary || summary.programs.length < 2) {
+  if (!summary || summary.programs.length < 2 || summary.count <= SHOWN_AT_FIRST) {
     return null;
   }
   const { programs } = summary;
   const shares = programShares(programs);
   const year = yearOf(view.period.kind === 'all' ? today : earliest(summary.from, today));
 
-  // Money shown apart comes in no instalments, so its programs have no page.
-  const open = (program: ProgramTotal) =>
-    view.scope === 'federal'
-      ? openRoute('TransferProgram', { programId: program.programId, year })
-      : onChange({ programs: [program] });
+  function open(program: ProgramTotal) {
+    setListsAll(false);
+    if (view.scope === 'federal') {
+      openRoute('TransferProgram', { programId: program.programId, year });
+    } else {
+      // Money shown apart comes in no instalments, so its programs have no page.
+      onChange({ programs: [program] });
+    }
+  }
+
+  const bars = programs.map((program, index) => {
+    const share = shares?.[index];
+    const name = programName(program, language);
+    return (
+      <Tappable key={program.programId} style={styles.share} onPress={() => open(program)}>
+        <LabelledBar
+          label={
+            share === undefined ? name : `${name}\u00a0·\u00a0${percent(share, share < 1 ? 1 : 0)}`
+          }
+          value={<Money short cents={program.cents} />}
+          fraction={(share ?? 0) / 100}
+        />
+      </Tappable>
+    );
+  });
 
   return (
-    <InfoCard label={t('shares.label')} flush={listsAll}>
-      {listsAll ? (
-        programs.map((program, index) => (
-          <ListRow
-            key={program.programId}
-            title={programName(program, language)}
-            caption={t('shares.caption', {
-              count: program.count,
-              percent: percent(shares?.[index] ?? null),
-            })}
-            trailing={<Money cents={program.cents} />}
-            onPress={() => open(program)}
-          >
-            <LabelledBar fraction={(shares?.[index] ?? 0) / 100} />
-          </ListRow>
-        ))
-      ) : (
-        <DonutChart
-          title={t('shares.label')}
-          slices={programs.map(each => ({ label: programName(each, language), cents: each.cents }))}
+    <InfoCard label={t('shares.label')}>
+      <View>
+        {bars.slice(0, SHOWN_AT_FIRST)}
+        <ActionButton
+          kind="text"
+          label={t('shares.all', { total: programs.length })}
+          onPress={() => setListsAll(true)}
         />
+      </View>
+      {listsAll && (
+        <BottomPanel title={t('shares.label')} onClose={() => setListsAll(false)}>
+          <DonutChart
+            title={t('shares.label')}
+            slices={programs.map(each => ({
+              label: programName(each, language),
+              cents: each.cents,
+            }))}
+          />
+          <AppText variant="label">{t('shares.choose')}</AppText>
+          <View>{bars}</View>
+        </BottomPanel>
       )}
-      <ActionButton
-        kind="text"
-        label={listsAll ? t('shares.less') : t('shares.all', { total: programs.length })}
-        onPress={() => setListsAll(!listsAll)}
-      />
     </InfoCard>
   );
 }
