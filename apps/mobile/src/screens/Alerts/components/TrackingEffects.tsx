@@ -12,8 +12,13 @@ import { syncPush } from '../../../stores/push';
 import { showToast } from '../../../stores/toast';
 import { flushWrites, openWriteQueue } from '../../../stores/writeQueue';
 
+const CATCH_UP_GAP_MS = 2000;
+let caughtUpAt = 0;
+
+/** A network that passes reads but drops writes flips on and off, and must not set off a storm. */
 function catchUp(possible: boolean) {
-  if (possible) {
+  if (possible && Math.abs(Date.now() - caughtUpAt) > CATCH_UP_GAP_MS) {
+    caughtUpAt = Date.now();
     flushWrites();
     void syncPush();
   }
