@@ -62,7 +62,7 @@ export const scenes: Scene[] = [
   { name: 'transfers-program', path: meals, reach: page => shows(page, /Parcelas de/) },
   {
     name: 'transfers-notice',
-    path: 'transfer-notice',
+    path: 'transfers/notice',
     reach: page => shows(page, /Rascunho|Não encontramos/),
   },
 ];

@@ -64,6 +64,5 @@ export function layOutProgramYear(
     otherPayments: payments
       .filter(payment => yearOf(payment.date) === year && !belongsTo(year)(payment))
       .map(withoutNumbering),
-    previousYearRead,
   };
 }

@@ -169,7 +169,6 @@ export const programYearSchema = programChoiceSchema.extend({
   paidInOtherYearsCents: centsSchema,
   /** Paid in the year, but one-offs or another year's instalments. */
   otherPayments: z.array(paymentSchema),
-  previousYearRead: z.boolean(),
 });
 export type ProgramYear = z.infer<typeof programYearSchema>;
 

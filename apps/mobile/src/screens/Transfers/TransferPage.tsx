@@ -20,7 +20,7 @@ import { TransferRemarks } from './components/TransferRemarks';
 
 function AmountCard({ transfer }: { transfer: TransferDetail }) {
   const { t } = useTranslation('transfers');
-  const { language, longDay } = useFormats();
+  const { language, day } = useFormats();
   const { date, period, grossCents, discountCents } = transfer;
   return (
     <InfoCard>
@@ -32,7 +32,7 @@ function AmountCard({ transfer }: { transfer: TransferDetail }) {
         caption={
           period
             ? t('detail.ofPeriod', { days: tenDaysText(date, period, language) })
-            : t('detail.issued', { day: longDay(date) })
+            : t('detail.issued', { day: day(date) })
         }
       />
       {grossCents !== null && (

@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
   fills: { flex: 1 },
   wraps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  day: { flexGrow: 1, flexBasis: 200 },
   half: { flexGrow: 1, flexBasis: 150 },
   tight: { gap: space.xs },
   padded: { paddingHorizontal: space.md, paddingVertical: space.sm },

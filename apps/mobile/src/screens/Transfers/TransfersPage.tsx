@@ -7,6 +7,7 @@ import {
   sourcesOf,
   tenDaysText,
   type Transfer,
+  type TransferPage,
 } from '@monitor-fiscal/domain/transfers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -64,6 +65,30 @@ export function TransfersPage({ params }: Props) {
   const headingOf = ({ date, period }: Transfer) =>
     period ? tenDaysText(date, period, language) : dayHeading(date);
 
+  const drawSummary = ({ count = 0, totalCents = 0 }: TransferPage) => (
+    <>
+      {count > 0 && <GapsNotice gaps={summary.data?.gaps} />}
+      {count > 0 && q !== '' && (
+        <Notice
+          tone="primary"
+          icon="magnify"
+          title={t('search.found', { count, total: formatBrl(totalCents) })}
+        >
+          {view.period.kind === 'all' && isWhole ? t('search.everywhere') : undefined}
+        </Notice>
+      )}
+      {!q && (
+        <>
+          {flags.map(flag => (
+            <FlagNotice key={flag.key} flag={flag} opensProgram />
+          ))}
+          <SharesCard view={view} summary={summary.data} onChange={change} />
+          {isWhole && <ApartCard fund={view.fund} range={range} onChange={change} />}
+        </>
+      )}
+    </>
+  );
+
   return (
     <>
       <ListPage
@@ -80,30 +105,7 @@ export function TransfersPage({ params }: Props) {
             {!q && <HeadlineCard view={view} page={list.data} onChange={change} />}
           </>
         }
-        summary={({ count = 0, totalCents = 0 }) => (
-          <>
-            {count > 0 && <GapsNotice gaps={summary.data?.gaps} />}
-            {q ? (
-              count > 0 && (
-                <Notice
-                  tone="primary"
-                  icon="magnify"
-                  title={t('search.found', { count, total: formatBrl(totalCents) })}
-                >
-                  {view.period.kind === 'all' && isWhole ? t('search.everywhere') : undefined}
-                </Notice>
-              )
-            ) : (
-              <>
-                {flags.map(flag => (
-                  <FlagNotice key={flag.key} flag={flag} opensProgram />
-                ))}
-                <SharesCard view={view} summary={summary.data} onChange={change} />
-                {isWhole && <ApartCard fund={view.fund} range={range} onChange={change} />}
-              </>
-            )}
-          </>
-        )}
+        summary={drawSummary}
         items={list.items}
         keyOf={transfer => transfer.id}
         headingOf={headingOf}

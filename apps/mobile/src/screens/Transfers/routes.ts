@@ -22,7 +22,7 @@ export const transfersRoutes: RouteTable<TransfersRoutes> = {
     load: () => import('./ProgramPage').then(code => code.ProgramPage),
   },
   TransferNotice: {
-    path: 'transfer-notice',
+    path: 'transfers/notice',
     load: () => import('./NoticePage').then(code => code.NoticePage),
   },
 };

@@ -21,7 +21,7 @@ export function DayRangeFields({ days, onChange }: Props) {
   return (
     <View style={styles.pair}>
       {(['from', 'to'] as const).map(end => (
-        <View key={end} style={styles.half}>
+        <View key={end} style={styles.day}>
           <DayField
             label={t(`filter.${end}`)}
             value={days[end] ?? null}

@@ -53,9 +53,7 @@ export function SharesCard({
     return (
       <Tappable key={program.programId} style={styles.share} onPress={() => open(program)}>
         <LabelledBar
-          label={
-            share === undefined ? name : `${name}\u00a0·\u00a0${percent(share, share < 1 ? 1 : 0)}`
-          }
+          label={share === undefined ? name : `${name}\u00a0·\u00a0${percent(share)}`}
           value={<Money short cents={program.cents} />}
           fraction={(share ?? 0) / 100}
         />
