@@ -13,7 +13,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   focused: { borderColor: tones.primary.text, boxShadow: `0 0 0 1px ${tones.primary.text}` },
-  invalid: { borderColor: tones.bad.text },
+  invalid: { borderColor: tones.bad.text, boxShadow: `0 0 0 1px ${tones.bad.text}` },
   leading: { paddingLeft: 12 },
   input: {
     fontFamily: typefaces.body.style.fontFamily,
