@@ -60,6 +60,12 @@ describeInBrowser('transfers', site => {
     await tap(page, /R\$\s904\smi/);
     await shown(page, 'R$ 904.049.064,80').waitFor();
 
+    const axis = await shown(page, /^R\$\s0$/).boundingBox();
+    await page.mouse.click(axis.x + axis.width + 14, axis.y - 20);
+    await shown(page, 'Janeiro de 2025').waitFor();
+    await shown(page, 'R$ 67.931.868,93').waitFor();
+    await tap(page, 'Voltar para: 2025');
+
     await tap(page, 'Filtrar');
     await page.getByLabel('Valor mínimo').fill('muito');
     await tap(page, 'Ver repasses');

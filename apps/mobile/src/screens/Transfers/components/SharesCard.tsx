@@ -49,12 +49,11 @@ export function SharesCard({
 
   const bars = programs.map((program, index) => {
     const share = shares?.[index];
-    const name = programName(program, language);
     return (
       <Tappable key={program.programId} style={styles.share} onPress={() => open(program)}>
         <LabelledBar
-          label={share === undefined ? name : `${name}\u00a0·\u00a0${percent(share)}`}
-          value={<Money short cents={program.cents} />}
+          label={programName(program, language)}
+          value={share === undefined ? <Money short cents={program.cents} /> : percent(share)}
           fraction={(share ?? 0) / 100}
         />
       </Tappable>
