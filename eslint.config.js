@@ -9,6 +9,10 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 export default defineConfig(
   globalIgnores(['**/dist', 'data', 'apps/mobile/android', 'apps/mobile/ios']),
   { files: ['apps/mobile/**/*.{js,ts,tsx}'], extends: [reactNative] },
+  {
+    files: ['apps/mobile/**/*.js'],
+    languageOptions: { parserOptions: { requireConfigFile: false } },
+  },
   { ignores: ['apps/mobile/**'], extends: [js.configs.recommended, typescript.configs.strict] },
   { ignores: ['apps/mobile/**'], languageOptions: { globals: globals.node } },
   {

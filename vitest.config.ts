@@ -7,8 +7,8 @@ export default defineConfig({
     projects: [
       { test: { name: 'domain', include: ['packages/*/src/**/*.test.ts'], ...patient } },
       { test: { name: 'server', include: ['apps/server/src/**/*.test.ts'], ...patient } },
-      // Several processes on one PostgreSQL, and the faults between them.
-      { test: { name: 'cluster', include: ['apps/server/cluster/*.test.ts'], ...patient } },
+      // The real command in real processes, and the faults between them.
+      { test: { name: 'processes', include: ['apps/server/processes/*.test.ts'], ...patient } },
       {
         test: {
           name: 'browser',

@@ -7,25 +7,26 @@ import { openPostgres } from '../src/database/postgres';
 /** A PostgreSQL server on which tests may create databases. Without it they use PGlite. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
-async function onServer(statement) {
-  const client = new pg.Client(postgresUrl);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
-
-export async function createPostgresDatabase() {
+export async function createPostgresDatabase(serverUrl = postgresUrl) {
+  async function run(statement) {
+    const client = new pg.Client(serverUrl);
+    await client.connect();
+    await client.query(statement).finally(() => client.end());
+  }
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await onServer(`create database ${name}`);
-  const url = Object.assign(new URL(postgresUrl), { pathname: `/${name}` }).href;
-  return { url, drop: () => onServer(`drop database ${name} with (force)`) };
+  await run(`create database ${name}`);
+  const url = Object.assign(new URL(serverUrl), { pathname: `/${name}` }).href;
+  return { url, drop: () => run(`drop database ${name} with (force)`) };
 }
 
-/** An empty, migrated database of its own. */
-export async function openTestDatabase() {
+/** A database of its own, with no tables. */
+export async function openEmptyPool() {
   if (!postgresUrl) {
-    return databaseOn(await openPglite(), true);
+    return openPglite();
   }
   const { url, drop } = await createPostgresDatabase();
-  const database = await databaseOn(openPostgres(url, 8), false);
-  return { ...database, close: () => database.close().then(drop) };
+  const pool = openPostgres(url, 8);
+  return { ...pool, close: () => pool.close().then(drop) };
 }
+
+export const openTestDatabase = async () => databaseOn(await openEmptyPool(), !postgresUrl);

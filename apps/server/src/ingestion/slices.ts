@@ -68,5 +68,11 @@ export async function storeSlice(slice: PendingSlice, context: StoreContext, run
   const { runId, lastSuccessAt } = run;
   const isNews =
     lastSuccessAt !== null && (last !== undefined || context.year > yearOf(lastSuccessAt));
-  await evaluateAlerts({ ...context, runId, lastSuccessAt, arrivals: (isNews && arrivals) || {} });
+  await evaluateAlerts({
+    ...context,
+    runId,
+    lastSuccessAt,
+    isNews,
+    arrivals: (isNews && arrivals) || {},
+  });
 }
