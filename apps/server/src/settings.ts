@@ -33,6 +33,8 @@ const environmentSchema = z
     error: 'TLS_CERT_FILE and TLS_KEY_FILE go together',
   });
 
+export const isLoopback = (host: string) => /^(localhost|127(\.\d{1,3}){3}|\[?::1]?)$/.test(host);
+
 export type Settings = ReturnType<typeof readSettings>;
 
 export function readSettings(environment: Record<string, string | undefined>) {

@@ -1,7 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { Settings } from '../settings';
-
-const isLoopback = (host: string) => /^(localhost|127(\.\d{1,3}){3}|::1)$/.test(host);
+import { isLoopback, type Settings } from '../settings';
 
 /** Passwords and notes never travel in the clear beyond this machine. */
 export function tlsOptionsFor({ host, tls, tlsProxy, publicUrl }: Settings) {
@@ -12,7 +10,7 @@ export function tlsOptionsFor({ host, tls, tlsProxy, publicUrl }: Settings) {
     );
   }
   const reachedAt = new URL(publicUrl);
-  const elsewhere = !isLoopback(reachedAt.hostname.replace(/[[\]]/g, ''));
+  const elsewhere = !isLoopback(reachedAt.hostname);
   if (reachedAt.protocol !== 'https:' && elsewhere) {
     throw new Error(
       'Set PUBLIC_URL to the https:// address that members use: links are built on it.',

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
-import type { Settings } from '../../settings';
+import { isLoopback, type Settings } from '../../settings';
 
 export interface OutgoingMail {
   id: string;
@@ -15,13 +15,12 @@ export interface OutgoingMail {
 export type MailSender = (mail: OutgoingMail) => Promise<unknown>;
 
 const STEP_TIMEOUT_MS = 30_000;
-const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
 
 function smtpSender(url: string, from: string): MailSender {
   const transport = createTransport({
     url,
     // Mails carry sign-in links, so they cross a network only encrypted.
-    requireTLS: !THIS_MACHINE.includes(new URL(url).hostname),
+    requireTLS: !isLoopback(new URL(url).hostname),
     connectionTimeout: STEP_TIMEOUT_MS,
     greetingTimeout: STEP_TIMEOUT_MS,
     socketTimeout: STEP_TIMEOUT_MS,
