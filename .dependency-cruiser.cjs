@@ -45,7 +45,12 @@ module.exports = {
     forbid(
       'screens-use-hooks',
       { path: '^apps/mobile/src/screens/' },
-      { path: '^apps/mobile/src/repositories/', dependencyTypesNot: ['type-only'] },
+      {
+        path: '^apps/mobile/src/repositories/',
+        // One-off account commands hold no state, so their forms run them through `useAttempt`.
+        pathNot: '/(account|members)\\.ts$',
+        dependencyTypesNot: ['type-only'],
+      },
     ),
     forbid(
       'no-cycles',

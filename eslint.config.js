@@ -7,7 +7,7 @@ import typescript from 'typescript-eslint';
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist', 'data', 'apps/mobile/android', 'apps/mobile/ios']),
+  globalIgnores(['**/dist', 'data', 'apps/mobile/build', 'apps/mobile/android', 'apps/mobile/ios']),
   { files: ['apps/mobile/**/*.{js,ts,tsx}'], extends: [reactNative] },
   {
     files: ['apps/mobile/**/*.js'],

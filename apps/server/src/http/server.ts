@@ -95,6 +95,10 @@ export async function createServer(services: Services, webRoot = packageFile('di
     services.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms });
     done();
   });
+  // A connection busy at shutdown would otherwise be kept alive, and hold the process, for 72 s.
+  server.addHook('preClose', async () => {
+    server.server.keepAliveTimeout = 1;
+  });
 
   ROUTES.forEach(route => mountRoute(server, route, services));
   serveStatus(server, services);

@@ -16,6 +16,9 @@ const OWNER_LISTS = [
 const endpoints = ROUTES.map(route => route.endpoint).filter(
   ({ access, path }) => access !== 'public' && path !== '/auth/sign-out',
 );
+// Ids are the member's own, so once the intruder has created a record under one, it does exist.
+const creates = ({ method, path }) => Number(method === 'POST' && !path.includes(':'));
+endpoints.sort((a, b) => creates(a) - creates(b));
 
 let app;
 let owner;
@@ -70,7 +73,7 @@ test.each([
           : path;
         const reply = await app.call(endpoint.method, url, {
           token: intruder.token,
-          body: bodyFor(endpoint, id),
+          body: bodyFor(endpoint, Object.values(records.own).includes(id) ? id : undefined),
         });
         const text = Buffer.isBuffer(reply.body)
           ? reply.body.toString()
