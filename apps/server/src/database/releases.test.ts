@@ -1,0 +1,26 @@
+import { hash } from 'node:crypto';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { openEmptyPool } from '../../testing/database';
+import { restoreBackup } from './backup/restore';
+import { databaseOn } from './database';
+import { MIGRATIONS } from './migrations';
+
+test('the migrations of release 0.1.0 are never edited', () => {
+  expect(hash('sha256', MIGRATIONS.slice(0, 6).join(''))).toBe(
+    '80bf0ef57b95e8f2ec311dce84d4f1a1e45e200067a410c7dcc452de53c48b5e',
+  );
+});
+
+test("release 0.1.0's fictional demo database opens whole", async () => {
+  const pool = await openEmptyPool();
+  onTestFinished(pool.close);
+  const backup = join(import.meta.dirname, '../../testing/releases/0.1.0-fictional.backup');
+  expect(await restoreBackup(pool, backup)).toBe(2610);
+
+  const database = await databaseOn(pool, false);
+  const { rows } = await database.execute(
+    'select count(*), sum(amount_cents) as total from transfers',
+  );
+  expect(rows).toEqual([{ count: 1496, total: 32129347110 }]);
+});
