@@ -27,3 +27,13 @@ afterEach(async () => {
   require('react-native-keychain').vault.clear();
   expect(standIn.faults).toEqual([]);
 });
+
+// gifted-charts never cancels its animation timer, which would fire inside the next test file.
+const timers = [];
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = Object.assign((...parameters) => {
+  const timer = startTimer(...parameters);
+  timers.push(timer);
+  return timer;
+}, startTimer);
+afterAll(() => timers.forEach(clearTimeout));

@@ -2,9 +2,6 @@ import { getTransfersSummary } from '@monitor-fiscal/domain/transfers';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, standIn } from '../../../testing';
 
-// The chart library starts a timer that it never clears, which must fire before Jest tears down.
-afterAll(() => new Promise(resolve => setTimeout(resolve, 1000)));
-
 const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a search finds a credit in the other fund, and clearing it goes back', async () => {
