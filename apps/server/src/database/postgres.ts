@@ -34,10 +34,19 @@ function isConnectionLoss(error: unknown): boolean {
   return state ? /^(08|57P)/.test(state) : !(error instanceof RangeError);
 }
 
+/** Statements issued together leave in one write: system calls are a request's largest cost. */
+function batchWrites({ connection: { stream } }: pg.PoolClient): void {
+  if (!stream.writableCorked) {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+}
+
 function lease(client: pg.PoolClient): Connection {
   let lost = false;
   return {
     async query(text, values) {
+      batchWrites(client);
       try {
         const outcome: pg.QueryResult<Row> | pg.QueryResult<Row>[] = await client.query<Row>(
           values ? { text, values: [...values], name: statementName(text) } : { text },
