@@ -36,9 +36,9 @@ test('every table has row-level security', async () => {
 
 test("a query that forgets its WHERE still sees nothing of another town's", async () => {
   const tables = await namesFrom(`
-    select table_name as name from information_schema.columns
-    where column_name = 'municipality_id' and table_name <> 'organizations'
-      and has_table_privilege('monitor_member', table_name, 'select')`);
+    select relname as name from pg_class join pg_attribute on attrelid = pg_class.oid
+    where relkind = 'r' and attname = 'municipality_id' and relname <> 'organizations'
+      and has_table_privilege('monitor_member', pg_class.oid, 'select')`);
   expect(tables).toContain('transfers');
   expect(await database.asMember(resident, 'read', db => countIn(db, 'transfers'))).toBeGreaterThan(
     0,
