@@ -9,7 +9,11 @@ import { zipStream } from '../src/demo/projects/wire';
 export const REAL_ROW_COUNT = 362_000;
 
 const ROWS_PER_CHUNK = 1000;
-const TOWN_COUNT = 5570;
+const [AUTHOR_COUNT, OBJECT_COUNT] = [900, 400];
+export const TOWN_COUNT = 5570;
+
+export const fictionalTownIds = count =>
+  Array.from({ length: count }, (_, index) => String(1_000_000 + index));
 
 function rowAt(index, year, townIds) {
   // As in the real file, about half of the rows name no town.
@@ -20,11 +24,11 @@ function rowAt(index, year, townIds) {
     townId: townIds[slot] ?? otherTown,
     code: `${year}9901${String(Math.floor(round / 3) % 20).padStart(4, '0')}`,
     type: 'individual',
-    author: 'Deputada Fictícia A',
-    object: 'Incremento temporário ao custeio dos serviços de atenção primária à saúde',
+    author: `DEPUTADA FICTÍCIA ${slot % AUTHOR_COUNT}`,
+    object: `Incremento temporário ao custeio dos serviços de atenção primária ${slot % OBJECT_COUNT}`,
     phase: round % 3 === 0 ? 'Empenho' : 'Pagamento',
     number: index % 1_000_000,
-    date: makeDay(year, 1 + (index % 12), 1 + (index % 28)),
+    date: makeDay(year, 1 + (index % 12), 1 + (Math.floor(index / 12) % 28)),
     cents: 1_000_000 + ((index * 7919) % 9_000_000),
   });
 }

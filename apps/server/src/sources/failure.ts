@@ -19,17 +19,19 @@ export class SourceFailure extends Error {
   }
 }
 
-/** Checks part of a reply, and names the field that differs. */
+/** Checks part of a reply, and names the field that differs. `within` is that part's own name. */
 export function expectShape<Schema extends z.ZodType>(
   schema: Schema,
   value: unknown,
   what: string,
+  within?: string,
 ): z.output<Schema> {
   const parsed = schema.safeParse(value);
   if (parsed.success) {
     return parsed.data;
   }
   const [issue] = parsed.error.issues;
-  const field = issue?.path.length ? `field ${issue.path.join('.')}` : 'its top level';
+  const path = [within ?? [], issue?.path ?? []].flat();
+  const field = path.length > 0 ? `field ${path.join('.')}` : 'its top level';
   throw new SourceFailure('changed', `${what} changed at ${field}: ${issue?.message}`);
 }

@@ -12,15 +12,26 @@ const MAX_UNZIPPED_MIB = 3072;
 const MAX_RECORD_MIB = 1;
 const MAX_MEMBERS = 100;
 
+type Encoding = 'utf8' | 'windows-1252';
+
 /** A `;`-separated file inside a ZIP. */
 export interface CsvTable<Row extends z.ZodObject> {
   member: string;
-  encoding: 'utf8' | 'windows-1252';
+  encoding: Encoding;
   /** Keyed by column name. Their order in the file, and any other column, do not matter. */
   row: Row;
   /** Tests on raw cells. A row that fails one is passed over without being checked or built. */
   where?: { [Column in keyof Row['shape']]?: (cell: string) => boolean };
 }
+
+export const csvParser = (encoding: Encoding) =>
+  parse({
+    delimiter: ';',
+    encoding: encoding === 'utf8' ? 'utf8' : 'latin1',
+    bom: encoding === 'utf8',
+    relax_quotes: true,
+    skip_empty_lines: true,
+  });
 
 const windows1252 = new TextDecoder('windows-1252');
 
@@ -102,17 +113,10 @@ async function streamRows<Row extends z.ZodObject>(
     }
   }
 
-  const utf8 = table.encoding === 'utf8';
   await pipeline(
     await zip.openReadStreamPromise(entry),
     checked,
-    parse({
-      delimiter: ';',
-      encoding: utf8 ? 'utf8' : 'latin1',
-      bom: utf8,
-      relax_quotes: true,
-      skip_empty_lines: true,
-    }),
+    csvParser(table.encoding),
     new Writable({
       objectMode: true,
       write(cells: string[], _, done) {

@@ -1,33 +1,14 @@
-import { asProperName, asSentence, foldText, toCents } from '@monitor-fiscal/domain';
-import { type AmendmentType, withoutNote } from '@monitor-fiscal/domain/amendments';
+import { toCents } from '@monitor-fiscal/domain';
+import type { AmendmentType } from '@monitor-fiscal/domain/amendments';
 import * as z from 'zod';
-import { expectShape } from '../failure';
-import { amountField, dayField, parsedText } from '../fields';
-import {
-  type AmendmentRecord,
-  cleanText,
-  type PaymentRecord,
-  requiredText,
-} from '../projectRecords';
+import type { AmendmentRecord, PaymentRecord } from '../projectRecords';
 import { stableId } from '../stableId';
 import { readZippedCsv } from '../zippedCsv';
+import { type CellReaders, cellReaders } from './cells';
 
 const TOWN = 'Código IBGE do município de aplicação do recurso';
 const MODALITY = 'Código Modalidade Aplicação Despesa';
 const SPECIAL_TRANSFER_ACTION = '0EC2';
-
-const TYPE_WORDS: [string, AmendmentType][] = [
-  ['especia', 'special'],
-  ['individual', 'individual'],
-  ['bancada', 'caucus'],
-  ['comiss', 'committee'],
-  ['relator', 'rapporteur'],
-];
-
-function parseType(text: string): AmendmentType | null {
-  const lower = text.toLowerCase();
-  return TYPE_WORDS.find(([word]) => lower.includes(word))?.[1] ?? null;
-}
 
 // Each amount means something only in its own phase, so a cell is parsed only where it is used.
 const rowSchema = z.object({
@@ -48,21 +29,6 @@ const rowSchema = z.object({
 });
 type Row = z.infer<typeof rowSchema>;
 
-const kindSchema = z.object({
-  'Tipo de Emenda': parsedText(parseType, 'a known type of amendment'),
-  'Fase da despesa': z
-    .string()
-    .transform(foldText)
-    .pipe(z.enum(['empenho', 'liquidacao', 'pagamento'])),
-});
-const yearSchema = z.object({ 'Ano da Emenda': z.string().regex(/^20\d\d$/) });
-const commitmentSchema = z.object({ 'Valor Empenhado': amountField });
-const paymentSchema = z.object({
-  'Valor Pago': amountField,
-  'Data Documento': dayField,
-  'Código Documento': requiredText,
-});
-
 /** One town's documents in one yearly file, added up by amendment. */
 class TownShares {
   /** Rows left out because they name no amendment. */
@@ -70,23 +36,22 @@ class TownShares {
   private readonly shares = new Map<string, AmendmentRecord>();
   private readonly payments = new Map<string, PaymentRecord>();
 
-  constructor(private readonly file: string) {}
+  constructor(private readonly read: CellReaders) {}
 
   add(row: Row): void {
     if (!/^\d{12}$/.test(row['Código da Emenda'])) {
       this.uncodedRows++;
       return;
     }
-    const kind = expectShape(kindSchema, row, this.file);
-    const { 'Tipo de Emenda': type, 'Fase da despesa': phase } = kind;
+    const type = this.read.type(row);
+    const phase = this.read.phase(row);
     // Special transfers come from their own source, and would otherwise count twice.
     if (type === 'special' || row['Código Ação'] === SPECIAL_TRANSFER_ACTION) {
       return;
     }
     if (phase === 'empenho') {
       const share = this.shareOf(row, type);
-      const amount = expectShape(commitmentSchema, row, this.file)['Valor Empenhado'];
-      share.committedCents = toCents(share.committedCents + amount);
+      share.committedCents = toCents(share.committedCents + this.read.committed(row));
     } else if (phase === 'pagamento') {
       this.addPayment(this.shareOf(row, type), row);
     }
@@ -96,17 +61,17 @@ class TownShares {
 
   /** Two identical rows in one bank order are two real amounts, so rows are summed, never merged. */
   private addPayment(share: AmendmentRecord, row: Row): void {
-    const fields = expectShape(paymentSchema, row, this.file);
-    const document = fields['Código Documento'];
-    const key = `${share.code} ${document}`;
-    let payment = this.payments.get(key);
+    const cents = this.read.paid(row);
+    const date = this.read.date(row);
+    const document = this.read.document(row);
+    const id = stableId('amendments', row[TOWN], share.code, document);
+    let payment = this.payments.get(id);
     if (!payment) {
-      const id = stableId('amendments', row[TOWN], share.code, document);
-      payment = { id, date: fields['Data Documento'], amountCents: 0, document };
-      this.payments.set(key, payment);
+      payment = { id, date, amountCents: 0, document };
+      this.payments.set(id, payment);
       share.payments.push(payment);
     }
-    payment.amountCents = toCents(payment.amountCents + fields['Valor Pago']);
+    payment.amountCents = toCents(payment.amountCents + cents);
   }
 
   private shareOf(row: Row, type: AmendmentType): AmendmentRecord {
@@ -116,10 +81,10 @@ class TownShares {
       share = {
         id: stableId('amendments', row[TOWN], code),
         type,
-        year: Number(expectShape(yearSchema, row, this.file)['Ano da Emenda']),
+        year: this.read.year(row),
         code,
-        author: asProperName(withoutNote(cleanText(row['Nome do Autor da Emenda']) ?? '')),
-        object: asSentence(cleanText(row['Linguagem Cidadã']) ?? cleanText(row.Ação) ?? ''),
+        author: this.read.author(row),
+        object: this.read.plainWords(row) || this.read.action(row),
         committedCents: 0,
         actionPlan: null,
         plan: null,
@@ -135,7 +100,8 @@ class TownShares {
 /** One pass over a year's ZIP, for all these towns. */
 export async function readDocuments(path: string, year: number, townIds: string[]) {
   const member = `${year}_EmendasParlamentares_PorDocumento.csv`;
-  const towns = new Map(townIds.map(id => [id, new TownShares(member)]));
+  const read = cellReaders(member);
+  const towns = new Map(townIds.map(id => [id, new TownShares(read)]));
   const where = {
     [TOWN]: (id: string) => towns.has(id),
     // Paid to the municipality or one of its funds, and not merely spent inside its borders.
