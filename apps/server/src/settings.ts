@@ -25,6 +25,7 @@ const environmentSchema = z
     TLS_KEY_FILE: z.string().optional(),
     TLS_PROXY: z.string().optional(),
     SOURCES_MIRROR: baseUrl.optional(),
+    SOURCES_MIRROR_PACED: z.stringbool().default(false),
     REQUESTS_PER_MINUTE: count.default(600),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
@@ -65,6 +66,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     /** Addresses or ranges of the proxy that ends TLS. Only it may name a request's origin. */
     tlsProxy: env.TLS_PROXY?.split(',').map(address => address.trim()),
     sourcesMirror: env.SOURCES_MIRROR,
+    sourcesMirrorPaced: env.SOURCES_MIRROR_PACED,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
     logLevel: env.LOG_LEVEL,
   };

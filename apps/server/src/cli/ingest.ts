@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { BRASILIA_TIME_ZONE, dayIn, type SourceId, yearOf } from '@monitor-fiscal/domain';
 import { Command } from 'commander';
-import { runSource, type SliceOutcome } from '../ingestion/run';
+import { runSource, type SliceOutcome, TOWNS_AT_ONCE } from '../ingestion/run';
 import { subscribedTowns } from '../ingestion/towns';
 import { municipalityOption, sourceOption, yearOption } from './options';
+import { describeReading, warningLines } from './readings';
 import { withServices } from './withServices';
 
 interface IngestOptions {
@@ -12,12 +13,12 @@ interface IngestOptions {
   year?: number;
 }
 
-function printOutcome({ sourceId, town, year, recordCount, failure }: SliceOutcome): void {
+function printOutcome({ sourceId, town, year, failure, ...report }: SliceOutcome): void {
   const where = [sourceId, `${town.name} (${town.id})`, year].filter(Boolean).join(' ');
   if (failure) {
     console.error(`${where}: FAILED. ${failure.message}`);
   } else {
-    console.log(`${where}: ${recordCount === undefined ? 'unchanged' : `${recordCount} records`}`);
+    console.log(`${where}: ${describeReading(report)}${warningLines(report)}`);
   }
 }
 
@@ -40,7 +41,12 @@ export const ingestCommand = new Command('ingest')
         );
       }
       const { CONNECTORS } = await import('../ingestion/connectors');
-      const options = { year, runId: randomUUID(), onOutcome: printOutcome };
+      const options = {
+        year,
+        runId: randomUUID(),
+        townsAtOnce: TOWNS_AT_ONCE,
+        onOutcome: printOutcome,
+      };
       const outcomes = await Promise.all(
         CONNECTORS.filter(connector => !source || connector.id === source).map(connector =>
           runSource(services, connector, towns, options),

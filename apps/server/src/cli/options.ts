@@ -1,6 +1,7 @@
 import { municipalityIdSchema, sourceIdSchema, yearParameter } from '@monitor-fiscal/domain';
 import { InvalidArgumentError } from 'commander';
 import type * as z from 'zod';
+import { cnpjField } from '../sources/payments';
 
 /** Turns a schema into a parser for a command's option. */
 export const parsedBy =
@@ -13,6 +14,7 @@ export const parsedBy =
     return parsed.data;
   };
 
+export const cnpjOption = parsedBy(cnpjField);
 export const municipalityOption = parsedBy(municipalityIdSchema);
 export const sourceOption = parsedBy(sourceIdSchema);
 export const yearOption = parsedBy(yearParameter);

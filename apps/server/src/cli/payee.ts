@@ -2,8 +2,7 @@ import { formatBrl } from '@monitor-fiscal/domain';
 import { PAYEE_CLASSES, type PayeeClass } from '@monitor-fiscal/domain/payments';
 import { Command, Option } from 'commander';
 import { listPayees, setPayeeClass } from '../ingestion/transfers/payees';
-import { cnpjField } from '../sources/payments';
-import { municipalityOption, parsedBy } from './options';
+import { cnpjOption, municipalityOption } from './options';
 import { withServices } from './withServices';
 
 const INFERRED = 'inferred';
@@ -49,7 +48,7 @@ interface SetOptions {
 const setCommand = new Command('set')
   .description("Correct a payee's class. Every year's totals change at once")
   .addOption(townOption())
-  .requiredOption('--cnpj <cnpj>', "the payee's, with or without punctuation", parsedBy(cnpjField))
+  .requiredOption('--cnpj <cnpj>', "the payee's, with or without punctuation", cnpjOption)
   .addOption(
     new Option('--class <class>', `"${INFERRED}" undoes a correction`)
       .choices([...PAYEE_CLASSES, INFERRED])

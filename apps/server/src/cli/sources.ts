@@ -1,8 +1,9 @@
 import type { SourceId } from '@monitor-fiscal/domain';
 import { Command } from 'commander';
 import { checkSource, type SourceVerdict } from '../ingestion/check';
-import { describeTrouble, sourcesInTrouble } from '../ingestion/health';
+import { describeTrouble, sourcesInTrouble, sourceWarnings } from '../ingestion/health';
 import { municipalityOption, sourceOption, yearOption } from './options';
+import { describeReading, warningLines } from './readings';
 import { withServices } from './withServices';
 
 interface CheckOptions {
@@ -14,7 +15,7 @@ interface CheckOptions {
 function printVerdict(verdict: SourceVerdict): void {
   const result = verdict.failure
     ? `${verdict.failure.kind}: ${verdict.failure.message}`
-    : `fine (${verdict.recordCount} records)`;
+    : `fine (${describeReading(verdict)})${warningLines(verdict)}`;
   console.log(`${verdict.sourceId.padEnd(21)}${result}`);
   if (verdict.failure) {
     process.exitCode = 1;
@@ -29,8 +30,8 @@ const check = new Command('check')
   .action(({ municipality, source, year }: CheckOptions) =>
     withServices(async services => {
       const { CONNECTORS } = await import('../ingestion/connectors');
-      const { ensureMunicipality } = await import('../ingestion/registry');
-      const town = await ensureMunicipality(services, municipality);
+      const { lookUpMunicipality } = await import('../ingestion/registry');
+      const town = await lookUpMunicipality(services, municipality);
       const chosen = CONNECTORS.filter(connector => !source || connector.id === source);
       await Promise.all(
         chosen.map(async connector =>
@@ -41,10 +42,12 @@ const check = new Command('check')
   );
 
 const status = new Command('status')
-  .description('List the sources that are failing or stale; exits non-zero if there is one')
+  .description('List warnings, and failing or stale sources; exits non-zero on the latter')
   .action(() =>
     withServices(async ({ database, clock }) => {
       const troubles = await database.asJobs(db => sourcesInTrouble(db, clock()));
+      const warnings = await database.asJobs(db => sourceWarnings(db, clock()));
+      warnings.forEach(warning => console.log(`warning: ${warning}`));
       console.log(troubles.map(describeTrouble).join('\n') || 'No source is failing or stale.');
       process.exitCode = troubles.length > 0 ? 1 : 0;
     }),

@@ -2,12 +2,13 @@ import { dayIn, type SourceId, yearOf } from '@monitor-fiscal/domain';
 import type { Services } from '../services';
 import { SourceFailure } from '../sources/failure';
 import type { Town } from '../sources/source';
-import type { Connector } from './connector';
+import { type Connector, reportOf, type SliceReport } from './connector';
 import { sourceClientFor } from './sourceClient';
 
-export type SourceVerdict = { sourceId: SourceId } & (
-  { recordCount: number; failure?: undefined } | { failure: SourceFailure }
-);
+export interface SourceVerdict extends SliceReport {
+  sourceId: SourceId;
+  failure?: SourceFailure;
+}
 
 /** Reads one source as ingestion would, and stores nothing. Last year surely has data to judge. */
 export async function checkSource(
@@ -25,9 +26,10 @@ export async function checkSource(
     now,
   };
   try {
-    const request = { town, last: undefined, otherYears: [] };
+    const request = { town, last: undefined };
     const { slices } = await connector.read([request], context, services.database.asJobs);
-    return { sourceId: connector.id, recordCount: slices.get(town.id)?.recordCount ?? 0 };
+    const slice = slices.get(town.id);
+    return { sourceId: connector.id, ...(slice && reportOf(slice)) };
   } catch (error) {
     if (error instanceof SourceFailure) {
       return { sourceId: connector.id, failure: error };

@@ -1,4 +1,4 @@
-import type { Day, SourceId } from '@monitor-fiscal/domain';
+import type { Cents, Day, SourceId } from '@monitor-fiscal/domain';
 import type { Db } from '../database/transaction';
 import type {
   NationalSource,
@@ -29,12 +29,26 @@ export interface Arrivals {
 /** Makes the tables match one reading, writing only what differs. Throwing changes nothing. */
 export type Store<Item> = (records: Item[], context: StoreContext) => Promise<Arrivals | void>;
 
-/** A reading with its record type hidden, so that one run serves every source. */
-export interface PendingSlice extends Omit<Reading<unknown>, 'records'> {
+/** What staff are told of one reading. */
+export interface SliceReport {
   /** Undefined when the source had nothing new. */
-  recordCount: number | undefined;
+  recordCount?: number;
+  /** Of a source of transfers, the part that members see in the town's totals. */
+  counted?: { count: number; cents: Cents };
+  warnings?: string[];
+}
+
+/** A reading with its record type hidden, so that one run serves every source. */
+export interface PendingSlice extends SliceReport, Omit<Reading<unknown>, 'records'> {
+  partial?: boolean;
   store(context: StoreContext): Promise<Arrivals | void>;
 }
+
+export const reportOf = ({ recordCount, counted, warnings }: PendingSlice): SliceReport => ({
+  recordCount,
+  counted,
+  warnings,
+});
 
 export interface ConnectorResult {
   slices: Map<string, PendingSlice>;
@@ -80,7 +94,7 @@ export function connectNational<Item, Hints = undefined>(
         slices.set(
           townId,
           records === 'unchanged'
-            ? { ...rest, recordCount: undefined, store: async () => undefined }
+            ? { ...rest, store: async () => undefined }
             : { ...rest, recordCount: records.length, store: where => store(records, where) },
         );
       }

@@ -37,5 +37,7 @@ export async function townsDue(db: Db, sourceId: SourceId, towns: Town[], now: D
     .where(sql<boolean>`municipality_id = any(${towns.map(town => town.id)})`)
     .execute();
   const syncOf = new Map(syncs.map(sync => [sync.municipalityId, sync]));
-  return towns.filter(town => isDue(syncOf.get(town.id), now));
+  return towns
+    .filter(town => isDue(syncOf.get(town.id), now))
+    .map(town => ({ ...town, isNew: !syncOf.has(town.id) }));
 }

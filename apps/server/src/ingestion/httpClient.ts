@@ -17,10 +17,10 @@ const RETRIES = 3;
 const MAX_REDIRECTS = 5;
 
 export interface HttpClientOptions {
-  /** With a mirror, `https://host/path` is asked of `<mirror>/host/path`, with no pauses. */
+  /** With a mirror, `https://host/path` is asked of `<mirror>/host/path`. */
   mirror?: string;
-  /** Resolves when the host may be asked again. */
-  waitForTurn(host: string, pauseMs: number): Promise<void>;
+  /** Resolves when the host may be asked again. Without it, there are no pauses. */
+  waitForTurn?(host: string, pauseMs: number): Promise<void>;
   signal?: AbortSignal;
 }
 
@@ -66,9 +66,7 @@ export function createHttpClient({ mirror, waitForTurn, signal }: HttpClientOpti
     let url = new URL(request.url);
     let form = request.form;
     for (let hop = 0; hop <= MAX_REDIRECTS; hop++) {
-      if (!mirror) {
-        await waitForTurn(url.host, request.pauseMs ?? DEFAULT_PAUSE_MS);
-      }
+      await waitForTurn?.(url.host, request.pauseMs ?? DEFAULT_PAUSE_MS);
       const target = mirror ? `${mirror}/${url.host}${url.pathname}${url.search}` : url;
       const response = await fetch(target, {
         method: form ? 'POST' : 'GET',
@@ -131,7 +129,7 @@ export function createHttpClient({ mirror, waitForTurn, signal }: HttpClientOpti
   function withRetries<T extends SourceReply>(run: () => Promise<T>): Promise<T> {
     return pRetry(run, {
       retries: RETRIES,
-      minTimeout: mirror ? 5 : 2000,
+      minTimeout: waitForTurn ? 2000 : 5,
       factor: 3,
       randomize: true,
       shouldRetry: ({ error }) => error instanceof PassingFailure,

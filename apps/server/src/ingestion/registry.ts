@@ -32,21 +32,35 @@ export async function refreshRegistry(services: Services, signal?: AbortSignal):
   await services.database.asJobs(db => storeTowns(db, towns));
 }
 
+const storedTown = ({ database }: Services, id: string) =>
+  database.asJobs(db => selectTowns(db).where('id', '=', id).executeTakeFirst());
+
+function townAmong(towns: Town[], id: string): Town {
+  const town = towns.find(each => each.id === id);
+  if (!town) {
+    const message = `No municipality in the Treasury's registry has the IBGE code ${id}.`;
+    throw new Refusal('not_found', message, 'municipality');
+  }
+  return town;
+}
+
+/** The stored town, or else the registry's, storing nothing. */
+export async function lookUpMunicipality(services: Services, id: string): Promise<Town> {
+  const stored = await storedTown(services, id);
+  return stored ?? townAmong(await readRegistry(sourceClientFor(services)), id);
+}
+
 /** The stored town, or else the registry's. `details` serve only when the registry cannot be read. */
 export async function ensureMunicipality(
   services: Services,
   id: string,
   details?: TownDetails,
 ): Promise<Town> {
-  const { database } = services;
-  const find = () => database.asJobs(db => selectTowns(db).where('id', '=', id).executeTakeFirst());
-  const stored = await find();
+  const stored = await storedTown(services, id);
   if (stored) {
     return stored;
   }
-  try {
-    await refreshRegistry(services);
-  } catch (error) {
+  const towns = await readRegistry(sourceClientFor(services)).catch((error: unknown) => {
     if (!(error instanceof SourceFailure)) {
       throw error;
     }
@@ -55,13 +69,8 @@ export async function ensureMunicipality(
       throw new Refusal('unavailable', `Could not look up ${id}: ${error.message}. ${advice}.`);
     }
     const { name, state, cnpj } = details;
-    const town = { id, name, state, cnpj, timeZone: timeZoneOfState(state) };
-    await database.asJobs(db => storeTowns(db, [town]));
-  }
-  const town = await find();
-  if (!town) {
-    const message = `No municipality in the Treasury's registry has the IBGE code ${id}.`;
-    throw new Refusal('not_found', message, 'municipality');
-  }
-  return town;
+    return [{ id, name, state, cnpj, timeZone: timeZoneOfState(state) }];
+  });
+  await services.database.asJobs(db => storeTowns(db, towns));
+  return townAmong(towns, id);
 }

@@ -4,18 +4,19 @@ import { DatabaseUnavailable } from '../database/connection';
 import type { Services } from '../services';
 import { SourceFailure } from '../sources/failure';
 import type { Town } from '../sources/source';
-import type { Connector, ConnectorResult } from './connector';
+import { type Connector, type ConnectorResult, reportOf, type SliceReport } from './connector';
 import { ALL_YEARS, isRecentYear, storeSlice, yearsDue } from './slices';
 import { sourceClientFor } from './sourceClient';
 import { readSyncHistories, recordAttempt, type SyncHistory } from './syncState';
 
-export interface SliceOutcome {
+/** Read at once from one source by one process. The host's pace is shared regardless. */
+export const TOWNS_AT_ONCE = 3;
+
+export interface SliceOutcome extends SliceReport {
   sourceId: SourceId;
   town: Town;
   /** Undefined for a source that has no years. */
   year: number | undefined;
-  /** Undefined when the reading failed, or the source had nothing new. */
-  recordCount?: number;
   failure?: SourceFailure;
 }
 
@@ -24,6 +25,8 @@ export interface RunOptions {
   year?: number;
   /** A member gets one push for each run. */
   runId?: string;
+  /** Default 1. */
+  townsAtOnce?: number;
   signal?: AbortSignal;
   onOutcome?(outcome: SliceOutcome): void;
 }
@@ -90,7 +93,6 @@ class SourceRun {
     const requests = due.map(({ town, readings }) => ({
       town,
       last: readings.find(reading => reading.year === sliceYear),
-      otherYears: readings.filter(reading => reading.year !== sliceYear),
     }));
     const client = sourceClientFor(this.services, this.options.signal);
 
@@ -128,16 +130,7 @@ class SourceRun {
         }
         await database.asJobs(db => storeSlice(slice, { ...where, db }, run));
         each.dataUpTo ??= slice.dataUpTo ?? null;
-        each.readings = [
-          {
-            year: sliceYear,
-            readAt: run.readAt,
-            recordCount: slice.recordCount ?? 0,
-            memo: slice.memo,
-          },
-          ...each.readings,
-        ];
-        this.report(each, sliceYear, { recordCount: slice.recordCount });
+        this.report(each, sliceYear, reportOf(slice));
       } catch (error) {
         this.report(each, sliceYear, { failure: this.asFailure(error) });
       }
@@ -164,6 +157,8 @@ class SourceRun {
   private report(progress: TownProgress, sliceYear: number, result: Partial<SliceOutcome>) {
     const year = sliceYear === ALL_YEARS ? undefined : sliceYear;
     const outcome = { ...result, sourceId: this.connector.id, town: progress.town, year };
+    const where = { source: outcome.sourceId, municipality: progress.town.id, year };
+    outcome.warnings?.forEach(warning => this.services.log.warn(where, warning));
     progress.outcomes.push(outcome);
     this.options.onOutcome?.(outcome);
   }
@@ -197,8 +192,12 @@ export async function runSource(
   const settled = { ...options, runId: options.runId ?? randomUUID() };
   const outcomes: SliceOutcome[] = [];
   const together = connector.national && towns.length > 0;
-  for (const group of together ? [towns] : towns.map(town => [town])) {
-    outcomes.push(...(await new SourceRun(services, connector, group, settled).run()));
+  const waiting = (together ? [towns] : towns.map(town => [town])).values();
+  async function takeTurns() {
+    for (const group of waiting) {
+      outcomes.push(...(await new SourceRun(services, connector, group, settled).run()));
+    }
   }
+  await Promise.all(Array.from({ length: options.townsAtOnce ?? 1 }, takeTurns));
   return outcomes;
 }

@@ -54,6 +54,9 @@ export async function storeSlice(slice: PendingSlice, context: StoreContext, run
     readAt: run.readAt,
     recordCount: slice.recordCount ?? last?.recordCount ?? 0,
     memo: JSON.stringify(slice.memo ?? last?.memo ?? null),
+    // A source with nothing new leaves the last reading's warnings standing.
+    warnings: JSON.stringify((slice.recordCount === undefined ? last : slice)?.warnings ?? []),
+    partial: slice.partial ?? false,
   };
   await db
     .insertInto('sourceSlices')

@@ -29,10 +29,9 @@ export function sourceClientFor(
   { settings, database }: Services,
   signal?: AbortSignal,
 ): SourceClient {
-  return createHttpClient({
-    mirror: settings.sourcesMirror,
-    waitForTurn: async (host, pauseMs) =>
-      sleep(await bookHostTurn(database, host, pauseMs), undefined, { signal }),
-    signal,
-  });
+  const { sourcesMirror: mirror, sourcesMirrorPaced } = settings;
+  const waitForTurn = async (host: string, pauseMs: number) =>
+    sleep(await bookHostTurn(database, host, pauseMs), undefined, { signal });
+  const isPaced = !mirror || sourcesMirrorPaced;
+  return createHttpClient({ mirror, signal, waitForTurn: isPaced ? waitForTurn : undefined });
 }

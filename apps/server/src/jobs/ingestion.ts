@@ -1,14 +1,12 @@
 import type { PgBoss } from 'pg-boss';
 import type { Connector } from '../ingestion/connector';
 import { townsDue } from '../ingestion/due';
-import { runSource } from '../ingestion/run';
+import { refreshRegistry } from '../ingestion/registry';
+import { runSource, TOWNS_AT_ONCE } from '../ingestion/run';
 import { subscribedTowns } from '../ingestion/towns';
 import type { Services } from '../services';
 import type { ScheduledChore } from './chore';
 import type { Queues } from './queues';
-
-/** Towns read at once from one source by one worker. The host's pace is shared regardless. */
-const TOWNS_AT_ONCE = 3;
 
 interface IngestionJob {
   /** Absent for a national source, whose one job serves every town that is due. */
@@ -51,7 +49,12 @@ export function ingestionPlanner(boss: PgBoss, connectors: readonly Connector[])
         const due = await database.asJobs(db => townsDue(db, connector.id, subscribed, clock()));
         const jobs = connector.national
           ? due.slice(0, 1).map(() => ({ data: {}, singletonKey: 'all' }))
-          : due.map(town => ({ data: { townId: town.id }, singletonKey: town.id }));
+          : due.map(({ id, isNew }) => ({
+              data: { townId: id },
+              singletonKey: id,
+              // A new customer would otherwise wait behind the whole country's daily reading.
+              priority: isNew ? 1 : 0,
+            }));
         if (jobs.length > 0) {
           await boss.insert(queueOf(connector), jobs);
         }
@@ -59,3 +62,9 @@ export function ingestionPlanner(boss: PgBoss, connectors: readonly Connector[])
     },
   };
 }
+
+export const registryRefresh: ScheduledChore = {
+  name: 'refresh-registry',
+  cron: '10 3 2 * *',
+  run: refreshRegistry,
+};

@@ -5,11 +5,10 @@ import { CONNECTORS } from '../ingestion/connectors';
 import type { Services } from '../services';
 import { accountsChores } from './accounts';
 import type { PolledChore } from './chore';
-import { ingestionPlanner, workIngestion } from './ingestion';
+import { ingestionPlanner, registryRefresh, workIngestion } from './ingestion';
 import { openQueues } from './queues';
 import { sourceAlarm } from './sourceAlarm';
 import { trackingChores } from './tracking';
-import { transfersChores } from './transfers';
 
 async function poll(chore: PolledChore, services: Services, signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
@@ -33,10 +32,10 @@ export async function startWorker(services: Services, connectors = CONNECTORS) {
   const polls: Promise<void>[] = [];
   for (const chore of [
     planner,
+    registryRefresh,
     sourceAlarm,
     ...accountsChores,
     ...trackingChores,
-    ...transfersChores,
   ]) {
     if ('cron' in chore) {
       await queues.work(chore.name, 1, (_, signal) => chore.run(services, signal));

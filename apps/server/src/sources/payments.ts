@@ -1,17 +1,17 @@
-import { type Day, yearOf } from '@monitor-fiscal/domain';
+import { yearOf } from '@monitor-fiscal/domain';
 import { parseCnpj, type TransferRecord } from '@monitor-fiscal/domain/payments';
 import * as z from 'zod';
 import { SourceFailure } from './failure';
 import { parsedText } from './fields';
-import type { ReadContext, Town } from './source';
+import type { ReadContext, Reading, Town } from './source';
 
 /** One town's year at a source of transfers. */
-export interface TransferReading {
+export interface TransferReading extends Omit<Reading<unknown>, 'records'> {
   transfers: TransferRecord[];
   /** How many the source holds, when part of it was not asked for this time. */
   recordCount?: number;
-  dataUpTo?: Day;
-  memo?: unknown;
+  /** Money to schools is missing from what is held. The town's own is always whole. */
+  partial?: boolean;
 }
 
 /** Spread first: each source then fills in what it tells. */

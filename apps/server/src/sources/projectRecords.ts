@@ -2,6 +2,7 @@ import { type Day, foldText, parseDay } from '@monitor-fiscal/domain';
 import type { Amendment, AmendmentPayment } from '@monitor-fiscal/domain/amendments';
 import type { Work, WorkState } from '@monitor-fiscal/domain/works';
 import * as z from 'zod';
+import { tidyText } from './payments';
 
 export type PaymentRecord = Omit<AmendmentPayment, 'amendmentId'>;
 
@@ -14,13 +15,16 @@ export interface AmendmentRecord extends Omit<
 }
 
 export type WorkRecord = Omit<Work, 'municipalityId' | 'system' | 'status' | 'withdrawn'> &
-  WorkState;
+  WorkState & {
+    /** The source that tells of stopped, finished and cancelled sites did not answer. */
+    siteUnknown?: boolean;
+  };
 
 const NO_VALUE = new Set(['', '-1', 's/i', 'sem informacao']);
 
 /** Null for blank text, and for the words with which the sources say there is none. */
 export function cleanText(text: string | null | undefined): string | null {
-  const tidy = (text ?? '').replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
+  const tidy = tidyText(text ?? '');
   return tidy.length < 20 && NO_VALUE.has(foldText(tidy)) ? null : tidy;
 }
 

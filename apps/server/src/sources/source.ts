@@ -24,7 +24,6 @@ export interface TownRequest<Hints = undefined> {
   town: Town;
   /** Undefined when this year was never stored. */
   last: PastReading | undefined;
-  otherYears: PastReading[];
   hints: Hints;
 }
 
@@ -44,6 +43,8 @@ export interface Reading<Item> {
   dataUpTo?: Day;
   /** JSON to hand back next time, such as an ETag. Left out, the last one stays. */
   memo?: unknown;
+  /** For staff: what looks wrong or was left out, without failing the reading. */
+  warnings?: string[];
 }
 
 interface SourceBase {

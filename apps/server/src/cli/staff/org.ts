@@ -8,7 +8,7 @@ import {
   readAuditTrail,
 } from '../../features/members/staff';
 import { ensureMunicipality } from '../../ingestion/registry';
-import { municipalityOption, parsedBy } from '../options';
+import { cnpjOption, municipalityOption, parsedBy } from '../options';
 import { withServices } from '../withServices';
 import { dayOption, emailOption, jsonFlag, organizationFlag } from './options';
 import { inviteLines, report, tableLines } from './output';
@@ -16,12 +16,6 @@ import { inviteLines, report, tableLines } from './output';
 const nameOption = parsedBy(typedText(1, 200).transform(name => name.replace(/\s+/g, ' ')));
 const stateOption = parsedBy(
   z.string().toUpperCase().pipe(z.enum(STATES, 'Expected a state, such as GO')),
-);
-const cnpjOption = parsedBy(
-  z
-    .string()
-    .transform(text => text.replace(/[./\s-]/g, ''))
-    .pipe(z.string().regex(/^\d{14}$/, 'Expected 14 digits')),
 );
 
 interface CreateOptions {

@@ -4,6 +4,7 @@ import transfers from './003-transfers';
 import fiscal from './004-fiscal';
 import projects from './005-projects';
 import tracking from './006-tracking';
+import readings from './008-readings';
 
 /** In order. A released migration never changes: add the next number instead. */
 export const MIGRATIONS: readonly string[] = [
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   fiscal,
   projects,
   tracking,
+  readings,
 ];

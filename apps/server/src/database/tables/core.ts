@@ -50,6 +50,9 @@ export interface CoreTables {
     readAt: Instant;
     recordCount: number;
     memo: Json<unknown>;
+    /** The FNDE's money to schools is not all held for this year. The town's own is. */
+    partial: Generated<boolean>;
+    warnings: ColumnType<string[], string | undefined, string>;
   };
   dataVersions: { municipalityId: string; version: string };
   hostTurns: { host: string; freeAt: Instant };

@@ -13,15 +13,17 @@ export async function readCoverage({ db, viewer, today }: MemberContext) {
   const { id, timeZone } = viewer.municipality;
   const slices = await db
     .selectFrom('sourceSlices')
-    .select(['sourceId', 'year', 'readAt'])
+    .select(['sourceId', 'year', 'readAt', 'partial'])
     .where('municipalityId', '=', id)
     .where(sql<SqlBool>`source_id in ('fns', 'fnde', 'fundeb')`)
     .$narrowType<{ sourceId: TransferSource }>()
     .execute();
-  const reads = slices.map(({ sourceId, year, readAt }) => ({
-    sourceId,
-    year,
+  const reads = slices.map(({ readAt, ...slice }) => ({
+    ...slice,
     readOn: dayIn(timeZone, new Date(readAt)),
   }));
-  return (filter: TransferFilter) => new Coverage(sourcesOf(filter), reads, today);
+  return (filter: TransferFilter) => {
+    const held = filter.scope === 'school' ? reads.filter(read => !read.partial) : reads;
+    return new Coverage(sourcesOf(filter), held, today);
+  };
 }

@@ -26,6 +26,16 @@ function countedIn({ db, viewer }: MemberContext, { fund, scope, from, to }: Tra
   rows = fund
     ? rows.where('fund', '=', fund)
     : rows.where(sql<SqlBool>`fund in ('health', 'education')`);
+  if (scope === 'school') {
+    // A year that lacks some school is unknown as a whole, or its total would be too low.
+    const partialYears = db
+      .selectFrom('sourceSlices')
+      .select('year')
+      .where('municipalityId', '=', viewer.municipality.id)
+      .where('sourceId', '=', 'fnde')
+      .where('partial', '=', true);
+    rows = rows.where('year', 'not in', partialYears);
+  }
   rows = from ? rows.where('date', '>=', from) : rows;
   return to ? rows.where('date', '<=', to) : rows;
 }

@@ -8,6 +8,7 @@ import {
   amendmentsCsv,
   documentRow,
 } from '../../demo/projects/amendmentFile';
+import { sourceWarnings } from '../health';
 
 const NOW = '2027-03-10T15:00:00Z';
 const TOWN_COLUMN = 'Código IBGE do município de aplicação do recurso';
@@ -125,6 +126,23 @@ test.each([
   files[2026] = file();
   expect(await failuresOf()).toEqual([expect.stringContaining(message)]);
   expect(await listed()).toMatchObject([{ committedCents: 100_000, paidCents: 75_000 }]);
+});
+
+test('a closed year with commitments and no payment carries a warning until one shows', async () => {
+  async function warnings() {
+    expect(await failuresOf()).toEqual([]);
+    const lines = await sourceWarnings(app.db, app.services.clock());
+    return lines.filter(line => line.includes(town.id));
+  }
+  const committed = [row('Empenho', '2026-05-02', 100_000)];
+  Object.assign(files, { 2026: committed, 2027: committed });
+  const expected = [expect.stringContaining('2026: The year has commitments and no payment')];
+  expect(await warnings()).toEqual(expected);
+  expect(await warnings()).toEqual(expected);
+  files[2026] = [...committed, row('Pagamento', '2026-06-01', 1)];
+  expect(await warnings()).toEqual([]);
+  files[2027] = [...committed, row('Pagamento', '2027-02-01', 1, { code: 'S/I' })];
+  expect(await warnings()).toEqual([expect.stringContaining('1 row(s) name no amendment')]);
 });
 
 test("the new year's file may be absent in January, unless it was there before", async () => {

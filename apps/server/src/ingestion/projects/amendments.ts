@@ -1,6 +1,8 @@
 import { sumCents } from '@monitor-fiscal/domain';
 import type { AmendmentRow } from '../../database/tables/projects';
+import type { Db } from '../../database/transaction';
 import type { AmendmentRecord } from '../../sources/projectRecords';
+import type { Town } from '../../sources/source';
 import { compareById, inBatches } from '../changes';
 import type { Arrivals, Store, StoreContext } from '../connector';
 
@@ -65,3 +67,21 @@ export async function publishAmendments(
 
 export const storeSpecialTransfers: Store<AmendmentRecord> = (records, context) =>
   publishAmendments(records, stored => stored.type === 'special', context);
+
+/** The town's special transfers as their source last gave them. */
+export async function readSpecialTransfers(db: Db, town: Town): Promise<AmendmentRecord[]> {
+  const rows = await db
+    .selectFrom('amendments')
+    .selectAll()
+    .where(where => where.and({ municipalityId: town.id, type: 'special', withdrawn: false }))
+    .execute();
+  const payments = await db
+    .selectFrom('amendmentPayments')
+    .select(['id', 'amendmentId', 'date', 'amountCents', 'document'])
+    .where('municipalityId', '=', town.id)
+    .execute();
+  return rows.map(row => ({
+    ...row,
+    payments: payments.filter(payment => payment.amendmentId === row.id),
+  }));
+}

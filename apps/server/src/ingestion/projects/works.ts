@@ -8,12 +8,23 @@ import type { Store, StoreContext } from '../connector';
 
 const STATE_FIELDS = ['reportedStatus', 'pctComplete', 'plannedEnd'] satisfies (keyof WorkState)[];
 
-/** Adds what only our own earlier readings know: the first deadline, and when progress moved. */
-function withMemory(record: WorkRecord, before: WorkRow | undefined, today: Day): WorkRecord {
+const STATUSES_OF_SITE: WorkState['reportedStatus'][] = ['paralyzed', 'completed', 'cancelled'];
+
+/**
+ * Adds what only our own earlier readings know: the first deadline, when progress moved, and the
+ * state of a site that could not be asked about.
+ */
+function withMemory(
+  { siteUnknown, ...record }: WorkRecord,
+  before: WorkRow | undefined,
+  today: Day,
+) {
+  const keepsStatus = siteUnknown && before && STATUSES_OF_SITE.includes(before.reportedStatus);
   const moved = before && record.pctComplete !== null && record.pctComplete !== before.pctComplete;
   const signs = [record.sourceUpdatedOn, before?.sourceUpdatedOn, moved ? today : null];
   return {
     ...record,
+    reportedStatus: keepsStatus ? before.reportedStatus : record.reportedStatus,
     originalEnd: record.originalEnd ?? before?.originalEnd ?? record.plannedEnd,
     sourceUpdatedOn: latestDay(signs.filter(day => day && day <= today)),
   };

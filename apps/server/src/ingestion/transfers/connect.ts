@@ -1,7 +1,9 @@
+import { sumCents } from '@monitor-fiscal/domain';
 import type { TransferRecord } from '@monitor-fiscal/domain/payments';
 import type { TransferReading } from '../../sources/payments';
 import type { ReadContext, TownRequest } from '../../sources/source';
 import type { Connector, ConnectorResult, LookUp, PendingSlice } from '../connector';
+import { isCounted } from './store';
 
 type PreparedYear = TransferReading &
   Pick<PendingSlice, 'store'> &
@@ -23,8 +25,17 @@ export function connectTransfers(id: TransferRecord['sourceId'], readYear: ReadY
       const result: ConnectorResult = { slices: new Map() };
       for (const request of requests) {
         const year = await readYear(request, context, lookUp);
-        const { dataUpTo, memo, store, recordCount = year.transfers.length } = year;
-        result.slices.set(request.town.id, { dataUpTo, memo, store, recordCount });
+        const { dataUpTo, memo, warnings, partial, store, transfers } = year;
+        const counted = transfers.filter(isCounted);
+        result.slices.set(request.town.id, {
+          dataUpTo,
+          memo,
+          warnings,
+          partial,
+          store,
+          recordCount: year.recordCount ?? transfers.length,
+          counted: { count: counted.length, cents: sumCents(counted, each => each.amountCents) },
+        });
         result.storeShared ??= year.storeShared;
       }
       return result;

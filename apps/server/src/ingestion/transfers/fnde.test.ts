@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { startInstallation } from '../../../testing/installation';
 import { describeRecorded, recording, startReplay } from '../../../testing/recordings';
 import {
@@ -131,6 +131,47 @@ describeRecorded("the FNDE, on Monte Sião's 2026", () => {
     serve({ [name]: edit });
     expect((await ingest()).failure.message).toMatch(cause);
     expect(await stored()).toEqual(first);
+  });
+
+  describe("a school's broken page", () => {
+    const broken = { [SCHOOL]: html => html.slice(0, 3000) };
+    const YEAR = 'from=2026-01-01&to=2026-09-20';
+    async function shown() {
+      const get = async path => (await admin.get(path)).body;
+      return {
+        own: (await get(`/transfers?fund=education&${YEAR}`)).totalCents,
+        schools: (await get(`/transfers/apart?${YEAR}`)).schoolCents,
+        schoolRows: (await get(`/transfers?scope=school&${YEAR}`)).items.length,
+      };
+    }
+    const WHOLE = { own: 216192184, schools: 1344000, schoolRows: 4 };
+    const SCHOOLS_UNKNOWN = { own: 216192184, schools: null, schoolRows: 0 };
+
+    test("lets the town's own money load, and the schools' total waits for it", async () => {
+      await app.db.deleteFrom('transfers').execute();
+      await app.db.deleteFrom('sourceSlices').execute();
+      serve(broken);
+      expect(await ingest()).toMatchObject({
+        counted: { count: 52, cents: 216192184 },
+        warnings: [expect.stringMatching(/^1 page.*cut short/)],
+      });
+      expect(await shown()).toEqual(SCHOOLS_UNKNOWN);
+      serve();
+      expect((await ingest()).warnings).toEqual([]);
+      expect(asked).toEqual(['list', SCHOOL, CITY_HALL, SECRETARIAT]);
+      expect(await shown()).toEqual(WHOLE);
+    });
+
+    test('leaves its rows standing for one more week, and withdraws none', async () => {
+      serve(broken);
+      app.travel('2026-10-07T15:00:00Z');
+      await ingest();
+      expect(await shown()).toEqual(WHOLE);
+      app.travel('2026-10-08T15:00:00Z');
+      await ingest();
+      expect(await shown()).toEqual(SCHOOLS_UNKNOWN);
+      expect(await stored()).toEqual(first);
+    });
   });
 
   test('an empty list is a failure for a closed year, and not for a new one', async () => {

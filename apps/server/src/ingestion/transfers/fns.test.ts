@@ -1,4 +1,4 @@
-import { shiftDay, sumCents } from '@monitor-fiscal/domain';
+import { centsFromReais, shiftDay, sumCents } from '@monitor-fiscal/domain';
 import { flagInstalments } from '@monitor-fiscal/domain/instalments';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startInstallation } from '../../../testing/installation';
@@ -73,6 +73,20 @@ describeRecorded("the FNS, on Goiânia's 2025", () => {
     expect([amendments.length, totalOf(amendments)]).toEqual([41, 4288171500]);
     const withheld = await app.db.selectFrom('withheldAmounts').selectAll().execute();
     expect([withheld.length, totalOf(withheld)]).toEqual([79, 5239373881]);
+  });
+
+  test("each program's total is the ministry's own for that action, less what went to others", () => {
+    const { dados: actions } = recordedJson('fns/goiania-2025-detalhe-acao.json').resultado;
+    const net = some => sumCents(some, each => centsFromReais(each.valorLiquido));
+    expect([actions.length, net(actions)]).toEqual([40, 96090272527]);
+    const ours = totalsBy(counted(first), row => row.programId);
+    const toOthers = id =>
+      net(
+        rows.filter(row => row.id.indicadorFundoAFundo !== 'S' && row.id.programaFundo.id === id),
+      );
+    expect(actions.map(({ id }) => (ours[id] ?? 0) + toOthers(id))).toEqual(
+      actions.map(action => net([action])),
+    );
   });
 
   test('keeps look-alike orders and same-named programs apart, and the cancelled order out', () => {

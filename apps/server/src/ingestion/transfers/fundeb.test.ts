@@ -1,3 +1,4 @@
+import { centsFromReais, sumCents } from '@monitor-fiscal/domain';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startInstallation, townOf } from '../../../testing/installation';
 import { describeRecorded, recordedJson, recording } from '../../../testing/recordings';
@@ -80,13 +81,30 @@ describeRecorded('Fundeb', () => {
     expect(await stored()).toEqual(all);
   });
 
-  test("groups Acrelândia's seven origins into one row for each period", async () => {
-    await ingest(
-      recordedLines('fundeb/ckan-202610-head.csv', ';').map(
-        ([, , , month, a, b, c, origin, type]) =>
-          row(`${type}/${origin}`, month, [a, b, c].map(Number)),
-      ),
+  const acrelandia = file =>
+    recordedLines(`fundeb/${file}`, ';').map(([, , year, month, a, b, c, origin, type]) =>
+      row(`${type}/${origin}`, month, [a, b, c].map(Number), { AN_DISTRIBUICAO: year }),
     );
+
+  test("Acrelândia's January 2024 leaves out its FPM and its DEDU, and none of it is federal", async () => {
+    await ingest(acrelandia('ckan-202402-head.csv'), { year: 2024 });
+    expect(totalsBy(await stored(), each => each.scope)).toEqual({ shared_tax: 144226163 });
+  });
+
+  test("Neves Paulista's FPM and ITR are not Fundeb, and are not stored", async () => {
+    const monthly = recordedJson('fundeb/api-mensal-3532504-2025-2026-fpm-itr.registros.json')
+      .filter(each => String(each.ANO) === '2026')
+      .map(each => row(each.TRANSFERENCIA, String(each.MES), [each.VALOR]));
+    expect(sumCents(monthly, each => centsFromReais(each.TOTAL))).toBe(
+      1176858374 + 161983230 + 34911983,
+    );
+    const detailed = recordedJson('fundeb/api-detalhe-3532504-2026-10-fpm.registros.json');
+    expect(await ingest([...monthly, ...detailed])).toMatchObject({ recordCount: 0 });
+    expect(await stored()).toEqual([]);
+  });
+
+  test("groups Acrelândia's seven origins into one row for each period", async () => {
+    await ingest(acrelandia('ckan-202610-head.csv'));
     const all = await stored();
     expect(totalsBy(all, each => each.period)).toEqual({ 1: 49410142, 2: 35632244, 3: 48218957 });
     expect(all.map(each => each.parts.length)).toEqual([7, 7, 7]);

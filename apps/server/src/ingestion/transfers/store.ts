@@ -30,8 +30,10 @@ function traceOf(before: TransferRecord, after: TransferRecord, at: Instant) {
   };
 }
 
-const isMoneyIn = (record: TransferRecord) =>
-  record.scope === 'federal' && !record.withdrawn && record.amountCents > 0;
+export const isCounted = (record: TransferRecord) =>
+  record.scope === 'federal' && !record.withdrawn;
+
+const isMoneyIn = (record: TransferRecord) => isCounted(record) && record.amountCents > 0;
 
 /**
  * Makes one source's year match `records`. A stored row that they lack is withdrawn, never

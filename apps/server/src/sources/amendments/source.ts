@@ -33,6 +33,21 @@ function publishedOn({ modified }: Edition) {
   return instant.getFullYear() >= 2000 ? dayIn(BRASILIA_TIME_ZONE, instant) : undefined;
 }
 
+function warningsAbout(records: AmendmentRecord[], uncodedRows: number, isClosedYear: boolean) {
+  const warnings = [];
+  // Older files may name the paying bank in place of the town, which hides its payments.
+  const isUnpaid =
+    records.some(record => record.committedCents > 0) &&
+    records.every(record => record.payments.length === 0);
+  if (isClosedYear && isUnpaid) {
+    warnings.push('The year has commitments and no payment, so what was paid may be too low');
+  }
+  if (uncodedRows > 0) {
+    warnings.push(`${uncodedRows} row(s) name no amendment, and were left out`);
+  }
+  return warnings;
+}
+
 /** Each record is one year's part of an amendment: the documents issued in that year. */
 export const amendmentsSource: NationalSource<AmendmentRecord> = {
   id: 'amendments',
@@ -64,10 +79,12 @@ export const amendmentsSource: NationalSource<AmendmentRecord> = {
         throw new SourceFailure('inconsistent', 'The national file has no rows');
       }
       for (const [townId, shares] of towns) {
+        const records = shares.records();
         readings.set(townId, {
-          records: shares.records(),
+          records,
           dataUpTo: publishedOn(edition),
-          memo: { ...edition, uncodedRows: shares.uncodedRows },
+          memo: edition,
+          warnings: warningsAbout(records, shares.uncodedRows, year < yearOf(today)),
         });
       }
       return readings;

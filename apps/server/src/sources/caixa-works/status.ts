@@ -3,6 +3,8 @@ import type { WorkState } from '@monitor-fiscal/domain/works';
 import * as z from 'zod';
 import type { SourceClient } from '../client';
 import { lookUpRows } from '../pagedLookUp';
+import type { WorkRecord } from '../projectRecords';
+import type { SideRequests } from '../sideRequests';
 import type { Contract } from './contracts';
 
 const PROJECTS = 'https://api-publica.obrasgov.gestao.gov.br/obras/projeto-investimento';
@@ -27,11 +29,20 @@ async function readSiteSituations(client: SourceClient, contract: Contract): Pro
   return situations;
 }
 
+function statusOfSites(sites: string[]): WorkState['reportedStatus'] | undefined {
+  const live = sites.filter(site => site !== 'cancelada');
+  if (sites.length > 0 && live.every(site => site === 'concluida')) {
+    return live.length > 0 ? 'completed' : 'cancelled';
+  }
+  return live.some(site => site === 'paralisada' || site === 'inacabada') ? 'paralyzed' : undefined;
+}
+
 /** The first rule that fits decides. ObrasGov is asked only about contracts that are still open. */
 export async function readProgress(
   client: SourceClient,
+  obrasGov: SideRequests,
   contract: Contract,
-): Promise<Omit<WorkState, 'plannedEnd'>> {
+): Promise<Pick<WorkRecord, 'reportedStatus' | 'pctComplete' | 'siteUnknown'>> {
   const situation = foldText(contract.situation ?? '');
   const accountsApproved = /prestacao de contas (aprovada|concluida)/.test(situation);
   const pctComplete = contract.pct ?? (accountsApproved ? 100 : null);
@@ -43,16 +54,14 @@ export async function readProgress(
     return state('completed');
   }
 
-  const sites = await readSiteSituations(client, contract);
-  const live = sites.filter(site => site !== 'cancelada');
-  if (sites.length > 0 && live.every(site => site === 'concluida')) {
-    return state(live.length > 0 ? 'completed' : 'cancelled');
-  }
-  if (live.some(site => site === 'paralisada' || site === 'inacabada')) {
-    return state('paralyzed');
-  }
-  if (pctComplete === null && situation.includes('prestacao de contas')) {
-    return state('completed');
-  }
-  return state((pctComplete ?? 0) > 0 || contract.measured ? 'in_progress' : 'not_started');
+  const reply =
+    contract.projectIds.length > 0
+      ? await obrasGov.attempt(() => readSiteSituations(client, contract))
+      : { answer: [] };
+  const hasBegun = (pctComplete ?? 0) > 0 || contract.measured;
+  const isOver = pctComplete === null && situation.includes('prestacao de contas');
+  const ofContract = isOver ? 'completed' : hasBegun ? 'in_progress' : 'not_started';
+  return reply
+    ? state(statusOfSites(reply.answer) ?? ofContract)
+    : { ...state(ofContract), siteUnknown: true };
 }

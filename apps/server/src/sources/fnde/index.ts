@@ -10,6 +10,7 @@ import {
 import * as z from 'zod';
 import { SourceFailure } from '../failure';
 import { refuseEmptyClosedYear, type TransferReading } from '../payments';
+import { SideRequests } from '../sideRequests';
 import type { ReadContext, Town, TownRequest } from '../source';
 import { type FndePage, parseFndePage } from './page';
 import { toTransfers } from './transfers';
@@ -64,9 +65,10 @@ function payeesOn(page: FndePage, town: Town, year: number): Payee[] {
   });
 }
 
-function isDue(payeeClass: PayeeClass, readOn: Day | undefined, { year, today }: ReadContext) {
+/** How many of its intervals have passed since a page was read. */
+function intervalsSince(readOn: Day | undefined, { year, today }: ReadContext): number {
   const days = SCHOOL_REREAD_DAYS[year === yearOf(today) ? 'thisYear' : 'pastYear'];
-  return payeeClass === 'municipal' || !readOn || daysBetween(readOn, today) >= days;
+  return readOn ? daysBetween(readOn, today) / days : Infinity;
 }
 
 /** Undefined when the FNDE says "nothing found". */
@@ -112,14 +114,25 @@ export async function readFnde(
 
   const transfers: TransferRecord[] = [];
   const cnpjsRead = new Set<string>();
+  const otherPages = new SideRequests();
+  let partial = false;
   let dataUpTo = list.cutOff;
   for (const { inferredClass, ...payee } of payees) {
     const { cnpj, name } = payee;
     const payeeClass = staffClasses.get(cnpj) ?? inferredClass;
-    if (!isDue(payeeClass, memo[cnpj]?.readOn, context)) {
+    const isOwn = payeeClass === 'municipal';
+    const age = intervalsSince(memo[cnpj]?.readOn, context);
+    if (!isOwn && age < 1) {
       continue;
     }
-    const page = await readPayee(payee, payeeClass, town, context);
+    const read = () => readPayee(payee, payeeClass, town, context);
+    const reply = isOwn ? { answer: await read() } : await otherPages.attempt(read);
+    if (!reply) {
+      // It is asked again on the next run. What is held of it stands for one more interval.
+      partial ||= payeeClass === 'school' && age >= 2;
+      continue;
+    }
+    const page = reply.answer;
     // An empty page withdraws a school's rows only when the list has dropped the school too.
     const replaces = page !== undefined || !listed.has(cnpj);
     const rows = replaces ? (page?.transfers.length ?? 0) : (memo[cnpj]?.rows ?? 0);
@@ -128,10 +141,14 @@ export async function readFnde(
       cnpjsRead.add(cnpj);
       transfers.push(...(page?.transfers ?? []));
     }
-    if (page && payeeClass === 'municipal' && page.cutOff < dataUpTo) {
+    if (page && isOwn && page.cutOff < dataUpTo) {
       dataUpTo = page.cutOff;
     }
   }
   const recordCount = Object.values(memo).reduce((count, { rows }) => count + rows, 0);
-  return { transfers, payees, cnpjsRead, recordCount, dataUpTo, memo };
+  const { missed, firstCause } = otherPages;
+  const warnings = missed
+    ? [`${missed} page(s) of schools or other payees could not be read. ${firstCause}`]
+    : [];
+  return { transfers, payees, cnpjsRead, recordCount, dataUpTo, memo, partial, warnings };
 }

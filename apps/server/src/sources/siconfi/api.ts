@@ -8,10 +8,17 @@ const PAUSE_MS = 1000;
 /** At 5,000 rows a page, far more than a state capital's books. */
 const MAX_PAGES = 100;
 
+const BRASILIA = '5300108';
+export const FEDERAL_DISTRICT = '53';
+
+/** Brasília has no city hall: the Federal District governs it, and files its accounts. */
+export const entityOf = (townId: string) => (townId === BRASILIA ? FEDERAL_DISTRICT : townId);
+
 /** One town and one year. */
 export interface Scope {
   client: SourceClient;
-  townId: string;
+  /** The town's IBGE code, or the Federal District's. */
+  entityId: string;
   year: number;
 }
 
@@ -28,10 +35,10 @@ interface Query<Row> {
 
 /** Pages by offset: the reply's own links point at an internal host. */
 export async function readRows<Row extends z.infer<typeof scopedRow>>(
-  { client, townId, year }: Scope,
+  { client, entityId, year }: Scope,
   { route, parameters, row, echoes }: Query<Row>,
 ): Promise<Row[]> {
-  const query = Object.entries({ id_ente: townId, ...parameters })
+  const query = Object.entries({ id_ente: entityId, ...parameters })
     .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
     .join('&');
   const pageSchema = z.object({
@@ -40,7 +47,7 @@ export async function readRows<Row extends z.infer<typeof scopedRow>>(
     count: z.int(),
     offset: z.int(),
   });
-  const expected = Object.entries({ cod_ibge: Number(townId), exercicio: year, ...echoes });
+  const expected = Object.entries({ cod_ibge: Number(entityId), exercicio: year, ...echoes });
   const refusal = (fault: string) => new SourceFailure('inconsistent', `Siconfi ${route} ${fault}`);
 
   const rows: Row[] = [];

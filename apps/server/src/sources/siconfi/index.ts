@@ -1,6 +1,7 @@
 import type { FiscalRemark } from '@monitor-fiscal/domain/fiscal';
 import { type DeclaredIndicator, endOfMonth } from '../indicators';
 import type { TownSource } from '../source';
+import { entityOf } from './api';
 import { Archive } from './archive';
 import { readDeliveries } from './deliveries';
 import { readLimits } from './limits';
@@ -14,7 +15,7 @@ export const siconfi: TownSource<SiconfiRecord> = {
   id: 'siconfi',
   yearly: true,
   async read({ town, last }, { client, year, now }) {
-    const scope = { client, townId: town.id, year };
+    const scope = { client, entityId: entityOf(town.id), year };
     const archive = new Archive(await readDeliveries(scope), last?.memo, now);
     const { movements, remarks } = await readMovements(scope, archive);
     const indicators = await readLimits(scope, archive);

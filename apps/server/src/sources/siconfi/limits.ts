@@ -2,7 +2,7 @@ import { centsFromReais } from '@monitor-fiscal/domain';
 import { type IndicatorCode, indicatorSchema } from '@monitor-fiscal/domain/indicators';
 import * as z from 'zod';
 import type { DeclaredIndicator } from '../indicators';
-import type { Scope } from './api';
+import { FEDERAL_DISTRICT, type Scope } from './api';
 import type { Archive } from './archive';
 import { type Delivery, lastMonthOf } from './deliveries';
 import { type Cell, cellAt, readRgf, readRreo } from './reports';
@@ -72,8 +72,10 @@ export async function readLimits(scope: Scope, archive: Archive): Promise<Declar
     }
     return [];
   }
-  return [
-    ...(await newest('rreo', delivery => readRreo(scope, delivery, SUMMARY), summaryFigures)),
-    ...(await newest('rgf', delivery => readRgf(scope, delivery), managementFigures)),
-  ];
+  const summary = await newest('rreo', each => readRreo(scope, each, SUMMARY), summaryFigures);
+  if (scope.entityId === FEDERAL_DISTRICT) {
+    // Its limits on health, staff and debt are not a town's, by which these would be judged.
+    return summary.filter(({ code }) => code !== 'health_minimum');
+  }
+  return [...summary, ...(await newest('rgf', each => readRgf(scope, each), managementFigures))];
 }

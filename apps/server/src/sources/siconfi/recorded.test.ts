@@ -13,9 +13,9 @@ const items = name => recordedJson(`siconfi/${name}`).items;
 const BETIM = 'msc_upload_3106705_2025_01_class6.csv';
 const GOIANIA = 'msc_orcamentaria_5208707_2025_12_period_change_excerpt.json';
 
-const scopeOf = async (townId, year, tables) => ({
+const scopeOf = async (entityId, year, tables) => ({
   client: await clientServing(fakeSiconfi(tables, 1000).routes),
-  townId,
+  entityId,
   year,
 });
 
@@ -83,7 +83,7 @@ describeRecorded('Siconfi on real replies', () => {
 
   test('a page with fewer rows than its count is refused', async () => {
     const client = await clientServing({ '': () => jsonReply(recordedJson(`siconfi/${GOIANIA}`)) });
-    const reading = readMatrix({ client, townId: '5208707', year: 2025 }, 12, 'period_change');
+    const reading = readMatrix({ client, entityId: '5208707', year: 2025 }, 12, 'period_change');
     await expect(reading).rejects.toThrow('incomplete page');
   });
 

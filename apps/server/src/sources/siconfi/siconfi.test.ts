@@ -7,14 +7,14 @@ import { siconfi } from '.';
 const NOW = '2026-12-20T12:00:00Z';
 
 /** Each call is one more run, which remembers the last. */
-async function runsOn(tables) {
+async function runsOn(tables, townId = '3100104') {
   const { routes, requests } = fakeSiconfi(tables);
   const client = await clientServing(routes);
   let last;
   return async (now = NOW) => {
     requests.length = 0;
     const context = { client, year: 2026, now: new Date(now) };
-    const { records, memo } = await siconfi.read({ town: { id: '3100104' }, last }, context);
+    const { records, memo } = await siconfi.read({ town: { id: townId }, last }, context);
     last = { memo: JSON.parse(JSON.stringify(memo)) };
     const all = key => records.flatMap(each => each[key] ?? []);
     const summary = summarizeFiscalYear(all('movement'));
@@ -146,6 +146,24 @@ describe('indicators', () => {
       { code: 'education_minimum', value: 28, throughMonth: 6 },
       { code: 'fundeb_pay', value: 102 },
     ]);
+  });
+
+  test("Brasília has the Federal District's books, and none of its limits that are not a town's", async () => {
+    const run = await runsOn(
+      {
+        ...books({ 1: [100, 80] }),
+        extrato_entregas: ['msc', 'rreo', 'rgf'].map(report => delivered(report, 1)),
+        rreo: [
+          applied(1, 'AplicacaoTotalDasDespesasComAcoesEServicosPublicosDeSaude', 13),
+          applied(1, 'MinimoAnualDasReceitasDeImpostosNaManutencao', 26),
+        ],
+      },
+      '5300108',
+    );
+    const { reais, indicators, requests } = await run();
+    expect(reais[0]).toEqual([100, 80]);
+    expect(indicators).toMatchObject([{ code: 'education_minimum', value: 26 }]);
+    expect(requests.filter(each => each.id_ente !== '53' || each.route === 'rgf')).toEqual([]);
   });
 
   test('a half-yearly RGF, while only the council has sent the next', async () => {

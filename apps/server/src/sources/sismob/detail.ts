@@ -46,7 +46,6 @@ export const belongsToOthers = (detail: Detail): boolean =>
   /estad|federal/.test(foldText(detail.dsEsferaAdministrativa ?? '')) ||
   /^(fes|fundo estadual)\b/.test(foldText(detail.noPadronizadoEntidade ?? ''));
 
-/** Code 1 is missing on purpose: that stage begins with the payment, and not with building. */
 const STATUS_OF_CODE: Record<number, ReportedStatus> = {
   0: 'not_started',
   2: 'in_progress',
@@ -57,6 +56,15 @@ const STATUS_OF_CODE: Record<number, ReportedStatus> = {
   7: 'cancelled',
   8: 'cancelled',
 };
+
+/** This stage begins with the payment and not with building, so it settles no status. */
+const STARTING = 1;
+
+export function warningsAbout({ coSeqProposta, coSituacaoObra: code }: Detail): string[] {
+  return code === STARTING || code in STATUS_OF_CODE
+    ? []
+    : [`Work ${coSeqProposta} has the unknown situation ${code}, so its status is a guess`];
+}
 
 function statusOf(code: number, label: string | null, begun: boolean): ReportedStatus {
   const byLabel = /paralis/i.test(label ?? '') ? 'paralyzed' : undefined;

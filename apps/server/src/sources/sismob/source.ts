@@ -10,6 +10,7 @@ import {
   type ListItem,
   listItemSchema,
   toWorkRecord,
+  warningsAbout,
 } from './detail';
 
 const BASE = 'https://sismobcidadao.saude.gov.br/api/public';
@@ -60,6 +61,7 @@ export const sismobSource: TownSource<WorkRecord> = {
   yearly: false,
   async read({ town }, { client }) {
     const records: WorkRecord[] = [];
+    const warnings: string[] = [];
     for (const item of await listWorksOf(town, client)) {
       const url = `${BASE}/obras/${item.propostaId}`;
       const detail = await client.json({ url, pauseMs: PAUSE_MS }, detailSchema);
@@ -68,8 +70,9 @@ export const sismobSource: TownSource<WorkRecord> = {
       }
       if (!belongsToOthers(detail)) {
         records.push(toWorkRecord(town, item, detail));
+        warnings.push(...warningsAbout(detail));
       }
     }
-    return { records };
+    return { records, warnings };
   },
 };

@@ -24,7 +24,7 @@ async function readWith(route, change, last = undefined) {
         : reply;
     },
   });
-  return specialTransfersSource.read({ town: DEMO_TOWN, last }, { client, today });
+  return specialTransfersSource.read({ town: DEMO_TOWN, last, hints: [] }, { client, today });
 }
 const withRows = change => page => {
   const data = page.data.flatMap(change);
@@ -70,7 +70,10 @@ test('a list is followed across its pages', async () => {
     return serve(request);
   };
   const client = await clientServing({ [SPECIAL_TRANSFERS_API]: onePerPage });
-  const reading = await specialTransfersSource.read({ town: DEMO_TOWN }, { client, today });
+  const reading = await specialTransfersSource.read(
+    { town: DEMO_TOWN, hints: [] },
+    { client, today },
+  );
   expect([reading.records.length, paidAmounts(reading).length]).toEqual([3, 2]);
 });
 
@@ -99,7 +102,7 @@ test('a paid plan whose orders vanish is a failure, and not a plan that paid not
   const vanished = readWith(
     'ordens',
     withRows(() => []),
-    { memo },
+    { memo, readAt: '2027-01-05T15:00:00Z' },
   );
   await expect(vanished).rejects.toThrow(`Plan ${PAID_PLAN} suddenly has no bank order`);
 });
