@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { callServer, commandLine, scratchFolder } from '../testing/commandLine';
 import { describeRecorded, startReplay } from '../testing/recordings';
@@ -44,9 +45,8 @@ test('`sources check` tries every source, stores nothing, and names the one that
   expect([code, stdout.match(/ fine /g).length]).toEqual([1, 10]);
   expect(stdout).toMatch(/sismob +unreachable: .*HTTP 404/);
 
-  const { url } = await cli.serve('--no-jobs');
-  const { body } = await callServer(url, 'GET', '/transfers', { token: await cli.enrol(url) });
-  expect(body.items).toEqual([]);
+  const { stdout: saved } = await cli.run('backup', join(scratchFolder(), 'after.backup'));
+  expect(saved).toMatch(/^Saved 0 rows/);
 });
 
 describeRecorded("a real city's year, from two commands", () => {
@@ -56,10 +56,13 @@ describeRecorded("a real city's year, from two commands", () => {
     const { url } = await cli.serve('--no-jobs');
     const token = await cli.enrol(url, { id: '5208707' });
     async function ingestAndList() {
-      const { code } = await cli.run(
+      const { code, stdout } = await cli.run(
         ...'ingest --source fns --municipality 5208707 --year 2025'.split(' '),
       );
-      expect(code).toBe(0);
+      expect([code, stdout]).toEqual([
+        0,
+        expect.stringMatching(/401 transfers, R\$.904.049.064,80; 1 more/),
+      ]);
       return (await callServer(url, 'GET', '/transfers?fund=health&limit=200', { token })).body;
     }
 

@@ -2,12 +2,10 @@ import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { startMirror } from '../src/demo/mirror';
 import { demoRoutes } from '../src/demo/sources';
-import { callServer, commandLine, scratchFolder } from '../testing/commandLine';
+import { callServer, commandLine, PATIENTLY, scratchFolder } from '../testing/commandLine';
 import { createPostgresDatabase } from '../testing/database';
 import { postgresPrograms, startPostgres } from '../testing/postgres';
 import { noteIdsOn, writeNotesUntil } from '../testing/writers';
-
-const PATIENTLY = { timeout: 60_000, interval: 100 };
 
 describe.skipIf(!postgresPrograms)('faults, on PostgreSQL', () => {
   let postgres;

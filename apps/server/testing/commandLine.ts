@@ -9,6 +9,9 @@ import { DEMO_TOWN } from '../src/demo/world';
 const root = resolve(import.meta.dirname, '../../..');
 const FROM_SOURCES = [process.execPath, '--import', 'tsx', 'apps/server/src/cli/main.ts'];
 
+/** For `expect.poll`, when another process has to get there. */
+export const PATIENTLY = { timeout: 90_000, interval: 100 };
+
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'monitor-fiscal-scratch-'));
   onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
