@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { callServer, commandLine, scratchFolder } from '../testing/commandLine';
@@ -45,8 +46,12 @@ test('`sources check` tries every source, stores nothing, and names the one that
   expect([code, stdout.match(/ fine /g).length]).toEqual([1, 10]);
   expect(stdout).toMatch(/sismob +unreachable: .*HTTP 404/);
 
-  const { stdout: saved } = await cli.run('backup', join(scratchFolder(), 'after.backup'));
-  expect(saved).toMatch(/^Saved 0 rows/);
+  const file = join(scratchFolder(), 'after.backup');
+  expect(await cli.run('backup', file)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('is empty'),
+  });
+  expect(existsSync(file)).toBe(false);
 });
 
 describeRecorded("a real city's year, from two commands", () => {

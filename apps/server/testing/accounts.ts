@@ -1,6 +1,6 @@
 import { hashPassword, storePassword } from '../src/features/accounts/passwords';
 
-export const TEST_PASSWORD = 'uma senha de teste';
+const TEST_PASSWORD = 'uma senha de teste';
 
 /** Lets a member from `addOrganization` or `addMember` sign in. Resolves to it, with `password`. */
 export async function withPassword(app, pendingMember, password = TEST_PASSWORD) {

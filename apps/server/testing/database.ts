@@ -5,7 +5,7 @@ import { openPglite } from '../src/database/embedded/pglite';
 import { openPostgres } from '../src/database/postgres';
 
 /** A PostgreSQL server on which tests may create databases. Without it they use PGlite. */
-export const postgresUrl = process.env.TEST_DATABASE_URL;
+const postgresUrl = process.env.TEST_DATABASE_URL;
 
 export async function createPostgresDatabase(serverUrl = postgresUrl) {
   async function run(statement) {

@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { Command } from 'commander';
 import { restoreBackup } from '../database/backup/restore';
 import { writeBackup } from '../database/backup/write';
@@ -9,8 +10,15 @@ export const backupCommand = new Command('backup')
   .description('Save the whole database to a new file; the server may keep running')
   .argument('<file>')
   .action((file: string) =>
-    withServices(async ({ database }) => {
-      console.log(`Saved ${await writeBackup(database.pool, file)} rows to ${file}`);
+    withServices(async ({ database, settings }) => {
+      const rows = await writeBackup(database.pool, file);
+      // Usually a scheduled backup that lacks the server's settings, and would pass unnoticed.
+      if (rows === 0) {
+        await rm(file);
+        const where = database.embedded ? `in ${settings.dataDir}` : 'at DATABASE_URL';
+        throw new Error(`The database ${where} is empty. Check DATABASE_URL and DATA_DIR.`);
+      }
+      console.log(`Saved ${rows} rows to ${file}`);
     }),
   );
 

@@ -4,7 +4,7 @@ import type { Db } from '../database/transaction';
 import { ALL_YEARS } from './slices';
 import { subscribedTowns } from './towns';
 
-export interface SourceTrouble {
+interface SourceTrouble {
   sourceId: SourceId;
   state: 'failing' | 'stale';
   townIds: string[];

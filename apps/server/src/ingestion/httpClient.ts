@@ -16,7 +16,7 @@ const DEFAULT_PAUSE_MS = 500;
 const RETRIES = 3;
 const MAX_REDIRECTS = 5;
 
-export interface HttpClientOptions {
+interface HttpClientOptions {
   /** With a mirror, `https://host/path` is asked of `<mirror>/host/path`. */
   mirror?: string;
   /** Resolves when the host may be asked again. Without it, there are no pauses. */

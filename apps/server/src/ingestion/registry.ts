@@ -7,7 +7,7 @@ import type { Town } from '../sources/source';
 import { compareById, inBatches } from './changes';
 import { sourceClientFor } from './sourceClient';
 
-export type TownDetails = Pick<Town, 'name' | 'state' | 'cnpj'>;
+type TownDetails = Pick<Town, 'name' | 'state' | 'cnpj'>;
 
 const selectTowns = (db: Db) =>
   db.selectFrom('municipalities').select(['id', 'name', 'state', 'cnpj', 'timeZone']);

@@ -20,7 +20,7 @@ export interface SliceOutcome extends SliceReport {
   failure?: SourceFailure;
 }
 
-export interface RunOptions {
+interface RunOptions {
   /** Only this year. Otherwise every year that is due. */
   year?: number;
   /** A member gets one push for each run. */

@@ -23,7 +23,7 @@ export async function readSyncHistories(db: Db, sourceId: SourceId, townIds: str
   return histories;
 }
 
-export interface Attempt {
+interface Attempt {
   municipalityId: string;
   sourceId: SourceId;
   at: Instant;

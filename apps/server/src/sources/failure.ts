@@ -5,7 +5,7 @@ import type * as z from 'zod';
  * - `changed`: the answer is not in the shape we know.
  * - `inconsistent`: it is incomplete, for another town, or at odds with its own totals.
  */
-export type FailureKind = 'unreachable' | 'changed' | 'inconsistent';
+type FailureKind = 'unreachable' | 'changed' | 'inconsistent';
 
 /** A failed sync. Members and staff see the message, so it never quotes a private person. */
 export class SourceFailure extends Error {

@@ -12,7 +12,7 @@ import { lockActiveRules } from './activeRules';
 import { announceArrivals } from './arrivals';
 import { announceStanding } from './standing';
 
-export interface StoredReading extends StoreContext {
+interface StoredReading extends StoreContext {
   /** Shared by every source and year of one run. */
   runId: string;
   /** False for a first load or a backfill. */

@@ -14,7 +14,7 @@ export interface Finding extends Observation, Omit<Entry, 'rule' | 'fact'> {
   sourceIds: readonly SourceId[];
 }
 
-export type Finder = (rule: RuleRow, lastValues: ReadonlyMap<string, string>) => Finding[];
+type Finder = (rule: RuleRow, lastValues: ReadonlyMap<string, string>) => Finding[];
 
 function findingOfFlag(flag: InstalmentFlag): Finding {
   const { instalmentNumber: instalment, expectedBy, receivedCents, usualCents } = flag;

@@ -89,6 +89,10 @@ describeRecorded("the FNS, on Goiânia's 2025", () => {
     );
   });
 
+  test('a closed year with no payment is a failure, and never a zero', async () => {
+    expect((await ingest(2024)).failure.message).toMatch(/no payment for the whole of 2024/);
+  });
+
   test('keeps look-alike orders and same-named programs apart, and the cancelled order out', () => {
     expect(first.filter(row => row.amountCents === 11978055)).toHaveLength(6);
     expect(first.find(row => row.programId === '69922').amountCents).toBe(900000000);

@@ -6,7 +6,7 @@ import { tidyText } from '../payments';
 import { type Block, parseBlocks } from './blocks';
 
 /** A payee on the list, with the query that its link repeats. */
-export interface ListedPayee extends Payee {
+interface ListedPayee extends Payee {
   year: string;
   townCode: string;
 }

@@ -11,7 +11,7 @@ import { parseInstalment } from './instalment';
 import { readOfficialTotal } from './officialTotal';
 import { naturalKeyOf, type PaymentRow, readPaymentRows } from './rows';
 
-export interface FnsReading extends TransferReading {
+interface FnsReading extends TransferReading {
   withheld: WithheldRecord[];
 }
 
@@ -83,9 +83,6 @@ export async function readFns(town: Town, context: ReadContext): Promise<FnsRead
   const lastPaymentRoute = 'repasse-dia/recuperar-data-ultimo-pagamento';
   const dataUpTo = await askFns(context, lastPaymentRoute, {}, dayField);
   const funds = await findMunicipalFunds(town, context);
-  if (funds.length === 0) {
-    refuseEmptyClosedYear('The FNS lists no municipal health fund', town, context);
-  }
 
   const transfers: TransferRecord[] = [];
   const withheld: WithheldRecord[] = [];
@@ -99,6 +96,11 @@ export async function readFns(town: Town, context: ReadContext): Promise<FnsRead
         transfers.push(toTransfer(row, town, fund));
       }
     }
+  }
+
+  if (transfers.length + withheld.length === 0) {
+    const lacking = funds.length === 0 ? 'municipal health fund' : 'payment';
+    refuseEmptyClosedYear(`The FNS lists no ${lacking}`, town, context);
   }
 
   const official = await readOfficialTotal(town, context);

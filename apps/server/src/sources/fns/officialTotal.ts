@@ -13,7 +13,7 @@ const blocksSchema = z.array(
   }),
 );
 
-export interface OfficialTotal {
+interface OfficialTotal {
   netCents: Cents;
   /** A payment names its group without the id, and two blocks each have a group of the same name. */
   groupIdOf(blockId: number | null, groupName: string | null): number | null;

@@ -14,7 +14,7 @@ const TREASURY_STATES =
   'AC AL AM AP BA CE DF ES GO MA MG MS MT PA PB PE PI PR RJ RN RO RR RS SC SE SP TO'.split(' ');
 
 const TRANSFER_TYPES = { FUNDEB: '10', 'AJUSTE FUNDEB': '14' };
-export type TransferType = keyof typeof TRANSFER_TYPES;
+type TransferType = keyof typeof TRANSFER_TYPES;
 
 const periodField = reaisField.nullable().transform(cents => cents ?? 0);
 const replySchema = z.object({

@@ -60,7 +60,7 @@ export const readRgf = (scope: Scope, delivery: Delivery) =>
     }),
   );
 
-export interface CellAddress {
+interface CellAddress {
   annex: string;
   account: string | RegExp;
   column: string;
