@@ -4,7 +4,7 @@ import transfers from './003-transfers';
 import fiscal from './004-fiscal';
 import projects from './005-projects';
 import tracking from './006-tracking';
-import readings from './008-readings';
+import readings from './007-readings';
 
 /** In order. A released migration never changes: add the next number instead. */
 export const MIGRATIONS: readonly string[] = [
