@@ -1,4 +1,5 @@
-import { addDays, differenceInCalendarDays, lastDayOfMonth, lightFormat, parseISO } from 'date-fns';
+import { lightFormat, parseISO } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 import * as z from 'zod';
 
 /** A calendar day, `YYYY-MM-DD`. Days compare as strings and never pass through a time zone. */
@@ -32,11 +33,12 @@ export const monthNumberOf = (day: Day | Month): number => Number(day.slice(5, 7
 export const dayToLocalDate = (day: Day): Date => parseISO(day);
 export const localDateToDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 
+// `Date.parse` reads a bare day as UTC, where every day has the same length.
 export const shiftDay = (day: Day, days: number): Day =>
-  localDateToDay(addDays(dayToLocalDate(day), days));
+  new Date(Date.parse(day) + days * millisecondsInDay).toISOString().slice(0, 10);
 
 export const daysBetween = (from: Day, to: Day): number =>
-  differenceInCalendarDays(dayToLocalDate(to), dayToLocalDate(from));
+  (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 
 export function shiftMonth(month: Month, months: number): Month {
   const index = yearOf(month) * 12 + monthNumberOf(month) - 1 + months;
@@ -44,8 +46,7 @@ export function shiftMonth(month: Month, months: number): Month {
 }
 
 export const firstDayOf = (month: Month): Day => `${month}-01`;
-export const lastDayOf = (month: Month): Day =>
-  localDateToDay(lastDayOfMonth(dayToLocalDate(firstDayOf(month))));
+export const lastDayOf = (month: Month): Day => shiftDay(firstDayOf(shiftMonth(month, 1)), -1);
 
 /** Newest first. */
 export const historyYears = (today: Day): number[] =>

@@ -81,14 +81,18 @@ export function flagInstalments({ payments, withheld, coverage }: Ledger, today:
   const isRecent = (day: Day) => daysBetween(day, today) <= DAYS_SHOWN;
 
   // By name too, since the FNS sometimes carries a program on under a new id.
-  const isAccountedFor = ({ newest }: Series, { year, number }: Place) =>
-    [...withheld, ...judged.filter(each => each.programId !== newest.programId)].some(
-      each =>
-        each.instalmentYear === year &&
-        each.instalmentNumber === number &&
-        (each.programId === newest.programId ||
-          foldText(each.program) === foldText(newest.program)),
+  function isAccountedFor({ newest }: Series, { year, number }: Place): boolean {
+    const isIt = (each: Payment | ProgramInstalment) =>
+      each.instalmentYear === year && each.instalmentNumber === number;
+    const kept = withheld.filter(isIt);
+    const paidElsewhere = judged.filter(each => isIt(each) && each.programId !== newest.programId);
+    const names = new Set([...kept, ...paidElsewhere].map(each => each.program));
+    const ownName = foldText(newest.program);
+    return (
+      kept.some(each => each.programId === newest.programId) ||
+      [...names].some(name => foldText(name) === ownName)
     );
+  }
 
   const flags: InstalmentFlag[] = [];
   for (const series of steadySeries(judged)) {
