@@ -2,9 +2,12 @@ import { formatBrl } from '@monitor-fiscal/domain';
 import type { SliceReport } from '../ingestion/connector';
 
 /** Transfers are told as members see them, so that the two can be compared. */
-export function describeReading({ recordCount, counted }: SliceReport): string {
+export function describeReading({ recordCount, counted, unknown }: SliceReport): string {
   if (recordCount === undefined) {
     return 'unchanged';
+  }
+  if (unknown) {
+    return 'unknown';
   }
   if (!counted) {
     return `${recordCount} records`;

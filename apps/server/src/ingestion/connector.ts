@@ -30,12 +30,11 @@ export interface Arrivals {
 export type Store<Item> = (records: Item[], context: StoreContext) => Promise<Arrivals | void>;
 
 /** What staff are told of one reading. */
-export interface SliceReport {
+export interface SliceReport extends Pick<Reading<unknown>, 'warnings' | 'unknown'> {
   /** Undefined when the source had nothing new. */
   recordCount?: number;
   /** Of a source of transfers, the part that members see in the town's totals. */
   counted?: { count: number; cents: Cents };
-  warnings?: string[];
 }
 
 /** A reading with its record type hidden, so that one run serves every source. */
@@ -44,10 +43,16 @@ export interface PendingSlice extends SliceReport, Omit<Reading<unknown>, 'recor
   store(context: StoreContext): Promise<Arrivals | void>;
 }
 
-export const reportOf = ({ recordCount, counted, warnings }: PendingSlice): SliceReport => ({
+export const reportOf = ({
   recordCount,
   counted,
   warnings,
+  unknown,
+}: PendingSlice): SliceReport => ({
+  recordCount,
+  counted,
+  warnings,
+  unknown,
 });
 
 export interface ConnectorResult {

@@ -48,6 +48,9 @@ export async function storeSlice(slice: PendingSlice, context: StoreContext, run
     const held = `${last.recordCount} record(s)`;
     throw new SourceFailure('inconsistent', `The reply is suddenly empty, where we hold ${held}`);
   }
+  if (slice.unknown) {
+    return;
+  }
 
   const arrivals = await slice.store(context);
   const state = {

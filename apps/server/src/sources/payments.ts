@@ -72,12 +72,13 @@ export const bankOrderOf = (year: number, number: string) => ({
 /** The one town founded within the years we read: Boa Esperança do Norte. */
 const FIRST_YEAR_OF_TOWN: Record<string, number> = { '5101837': 2025 };
 
-/**
- * Every town is paid every year, and these sources answer a query they did not understand with an
- * ordinary empty reply. Call on such a reply: a whole year of nothing must not be shown as zero.
- */
-export function refuseEmptyClosedYear(what: string, town: Town, { year, today }: ReadContext) {
-  if (year < yearOf(today) && year >= (FIRST_YEAR_OF_TOWN[town.id] ?? 0)) {
-    throw new SourceFailure('inconsistent', `${what} for the whole of ${year}`);
+/** Every town is paid every year, so a closed year of nothing must never be shown as zero. */
+export const mustHavePayments = (town: Town, { year, today }: ReadContext): boolean =>
+  year < yearOf(today) && year >= (FIRST_YEAR_OF_TOWN[town.id] ?? 0);
+
+/** Call on an empty reply, which is how these sources answer a query they did not understand. */
+export function refuseEmptyClosedYear(what: string, town: Town, context: ReadContext) {
+  if (mustHavePayments(town, context)) {
+    throw new SourceFailure('inconsistent', `${what} for the whole of ${context.year}`);
   }
 }

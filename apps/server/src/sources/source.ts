@@ -45,6 +45,8 @@ export interface Reading<Item> {
   memo?: unknown;
   /** For staff: what looks wrong or was left out, without failing the reading. */
   warnings?: string[];
+  /** Empty, and not to be believed: the year is left unread rather than stored as zero. */
+  unknown?: boolean;
 }
 
 interface SourceBase {

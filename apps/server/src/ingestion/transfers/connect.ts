@@ -25,13 +25,14 @@ export function connectTransfers(id: TransferRecord['sourceId'], readYear: ReadY
       const result: ConnectorResult = { slices: new Map() };
       for (const request of requests) {
         const year = await readYear(request, context, lookUp);
-        const { dataUpTo, memo, warnings, partial, store, transfers } = year;
+        const { dataUpTo, memo, warnings, partial, unknown, store, transfers } = year;
         const counted = transfers.filter(isCounted);
         result.slices.set(request.town.id, {
           dataUpTo,
           memo,
           warnings,
           partial,
+          unknown,
           store,
           recordCount: year.recordCount ?? transfers.length,
           counted: { count: counted.length, cents: sumCents(counted, each => each.amountCents) },

@@ -89,8 +89,15 @@ describeRecorded("the FNS, on Goiânia's 2025", () => {
     );
   });
 
-  test('a closed year with no payment is a failure, and never a zero', async () => {
-    expect((await ingest(2024)).failure.message).toMatch(/no payment for the whole of 2024/);
+  test('a closed year with no payment stays unknown, and is never a zero', async () => {
+    const { failure, warnings } = await ingest(2024);
+    expect(failure).toBeUndefined();
+    expect(warnings).toEqual([expect.stringMatching(/no payment for the whole of 2024/)]);
+    const member = await app.addOrganization(GOIANIA);
+    const summary = await member.get(
+      '/transfers/summary?fund=health&from=2024-01-01&to=2024-12-31',
+    );
+    expect(summary.body.totalCents).toBeNull();
   });
 
   test('keeps look-alike orders and same-named programs apart, and the cancelled order out', () => {

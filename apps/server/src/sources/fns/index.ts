@@ -2,7 +2,13 @@ import { formatBrl, sumCents, yearOf } from '@monitor-fiscal/domain';
 import type { Payee, TransferRecord, WithheldRecord } from '@monitor-fiscal/domain/payments';
 import { SourceFailure } from '../failure';
 import { dayField } from '../fields';
-import { bankOrderOf, NO_DETAILS, refuseEmptyClosedYear, type TransferReading } from '../payments';
+import {
+  bankOrderOf,
+  mustHavePayments,
+  NO_DETAILS,
+  refuseEmptyClosedYear,
+  type TransferReading,
+} from '../payments';
 import type { ReadContext, Town } from '../source';
 import { stableId } from '../stableId';
 import { askFns } from './api';
@@ -83,6 +89,9 @@ export async function readFns(town: Town, context: ReadContext): Promise<FnsRead
   const lastPaymentRoute = 'repasse-dia/recuperar-data-ultimo-pagamento';
   const dataUpTo = await askFns(context, lastPaymentRoute, {}, dayField);
   const funds = await findMunicipalFunds(town, context);
+  if (funds.length === 0) {
+    refuseEmptyClosedYear('The FNS lists no municipal health fund', town, context);
+  }
 
   const transfers: TransferRecord[] = [];
   const withheld: WithheldRecord[] = [];
@@ -98,16 +107,18 @@ export async function readFns(town: Town, context: ReadContext): Promise<FnsRead
     }
   }
 
-  if (transfers.length + withheld.length === 0) {
-    const lacking = funds.length === 0 ? 'municipal health fund' : 'payment';
-    refuseEmptyClosedYear(`The FNS lists no ${lacking}`, town, context);
-  }
-
   const official = await readOfficialTotal(town, context);
   const paid = sumCents(transfers, each => (each.withdrawn ? 0 : each.amountCents));
   if (paid !== official.netCents) {
     const figures = `${formatBrl(paid)}, but its consolidated total is ${formatBrl(official.netCents)}`;
     throw new SourceFailure('inconsistent', `The FNS's payments add up to ${figures}`);
+  }
+  if (transfers.length + withheld.length === 0 && mustHavePayments(town, context)) {
+    // The fund is listed and the totals agree, so the source works; the zero is still not believed.
+    const warnings = [
+      `The FNS lists no payment for the whole of ${context.year}; it stays unknown`,
+    ];
+    return { transfers, withheld, dataUpTo, warnings, unknown: true };
   }
   for (const transfer of transfers) {
     transfer.groupId = official.groupIdOf(transfer.blockId, transfer.groupName);
