@@ -26,10 +26,10 @@ export const townOf = (id, name, state, cnpj = `${id}0000100`) => ({
 
 /** Every JSON reply must be exactly what its endpoint declares, with no field more. */
 function checkReplies(server) {
-  server.addHook('preSerialization', async (request, reply, payload) => {
+  server.addHook('onSend', async (request, reply, payload) => {
     const schema = request.routeOptions.config.endpoint?.reply;
     if (schema && reply.statusCode < 300) {
-      const sent = JSON.parse(JSON.stringify(payload));
+      const sent = JSON.parse(payload);
       deepStrictEqual(sent, schema.parse(sent));
     }
     return payload;

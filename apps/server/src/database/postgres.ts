@@ -38,7 +38,7 @@ function isConnectionLoss(error: unknown): boolean {
 function batchWrites({ connection: { stream } }: pg.PoolClient): void {
   if (!stream.writableCorked) {
     stream.cork();
-    process.nextTick(() => stream.uncork());
+    setImmediate(() => stream.uncork());
   }
 }
 
@@ -48,9 +48,9 @@ function lease(client: pg.PoolClient): Connection {
     async query(text, values) {
       batchWrites(client);
       try {
-        const outcome: pg.QueryResult<Row> | pg.QueryResult<Row>[] = await client.query<Row>(
-          values ? { text, values: [...values], name: statementName(text) } : { text },
-        );
+        const outcome: pg.QueryResult<Row> | pg.QueryResult<Row>[] = await (values
+          ? client.query<Row>({ text, values: [...values], name: statementName(text) })
+          : client.query<Row>(text));
         return Array.isArray(outcome)
           ? { rows: outcome.flatMap((each: pg.QueryResult<Row>) => each.rows), affected: 0 }
           : { rows: outcome.rows, affected: outcome.rowCount ?? 0 };

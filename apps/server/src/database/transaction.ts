@@ -1,23 +1,21 @@
 import {
-  CamelCasePlugin,
   type DatabaseConnection,
   DummyDriver,
   Kysely,
   PostgresAdapter,
   PostgresIntrospector,
-  PostgresQueryCompiler,
   type QueryResult,
 } from 'kysely';
 import type { Connection, ConnectionPool } from './connection';
+import { SnakeCaseCompiler, withFieldNames } from './naming';
 import type { Tables } from './tables';
 
 /** One transaction. It refuses queries once the work it was handed to has ended. */
 export type Db = Kysely<Tables>;
 export type Work<T> = (db: Db) => Promise<T>;
 
-const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
 const adapter = new PostgresAdapter();
-const compiler = new PostgresQueryCompiler();
+const compiler = new SnakeCaseCompiler();
 
 class SingleSessionDriver extends DummyDriver {
   constructor(private readonly query: Connection['query']) {
@@ -34,7 +32,7 @@ class SingleSessionDriver extends DummyDriver {
         parameters: readonly unknown[];
       }) => {
         const { rows, affected } = await this.query(sql, parameters);
-        return { rows, numAffectedRows: BigInt(affected) } as QueryResult<R>;
+        return { rows: withFieldNames(rows), numAffectedRows: BigInt(affected) } as QueryResult<R>;
       },
       streamQuery() {
         throw new Error('Read in pages: queries are not streamed');
@@ -49,7 +47,6 @@ class SingleSessionDriver extends DummyDriver {
 
 export function queryBuilderOn(query: Connection['query']): Db {
   return new Kysely<Tables>({
-    plugins,
     dialect: {
       createAdapter: () => adapter,
       createDriver: () => new SingleSessionDriver(query),
@@ -111,7 +108,10 @@ export async function inTransaction<T>(
   if (mode === 'write') {
     await end('commit');
   } else {
-    end('commit').catch(() => undefined);
+    // Nothing hangs on a read's commit, so it can travel with the session's next statements.
+    ended = true;
+    connection.query('commit').catch(() => undefined);
+    connection.release();
   }
   return result;
 }

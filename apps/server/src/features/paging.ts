@@ -1,5 +1,6 @@
 import { type Page, Refusal } from '@monitor-fiscal/domain';
 import type * as z from 'zod';
+import type { JsonLines, JsonText } from '../database/json';
 
 /** The sort key that the previous page ended on, or undefined for the first page. */
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
@@ -24,6 +25,17 @@ export function toPage<Item>(
     items: rows.slice(0, limit),
     nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
   };
+}
+
+/** The same for rows that the database wrote as JSON, with any other fields beside them. */
+export function toJsonPage<Item, Found extends { lines: JsonLines<Item> }>(
+  { lines, ...others }: Found,
+  limit: number,
+  keyOf: (item: Item) => unknown,
+): JsonText<Page<Item> & Omit<Found, 'lines'>> {
+  const rows = lines?.split('\n') ?? [];
+  const { items, nextCursor } = toPage(rows, limit, text => keyOf(JSON.parse(text) as Item));
+  return `{"items":[${items.join()}],${JSON.stringify({ nextCursor, ...others }).slice(1)}`;
 }
 
 /** Another tenant's row is invisible, so it gets the same answer as one that never existed. */

@@ -1,5 +1,6 @@
 import type { Day, Endpoint, ParsedRequest, ReplyOf } from '@monitor-fiscal/domain';
 import type { Database } from '../database/database';
+import type { JsonText } from '../database/json';
 import type { Db } from '../database/transaction';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
@@ -28,7 +29,9 @@ export interface Download {
   body: Buffer | string;
 }
 
-type Result<E extends Endpoint> = E['file'] extends string ? Download : ReplyOf<E>;
+type Result<E extends Endpoint> = E['file'] extends string
+  ? Download
+  : ReplyOf<E> | JsonText<ReplyOf<E>>;
 
 /** A request that has passed the guard and its endpoint's schemas. */
 export interface AdmittedRequest {

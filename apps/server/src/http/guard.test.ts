@@ -54,6 +54,18 @@ async function tokenOf(state, role) {
   return state === 'signed out' ? undefined : member.token;
 }
 
+test('requests that arrive together are each taken for their own member', async () => {
+  const members = [await app.addOrganization(), await app.addOrganization()];
+  const tokens = [members[0].token, 'unknown', members[1].token, members[0].token];
+  const replies = await Promise.all(tokens.map(token => app.call('GET', '/me', { token })));
+  expect(replies.map(({ body }) => body.member?.id ?? body.code)).toEqual([
+    members[0].id,
+    'session_expired',
+    members[1].id,
+    members[0].id,
+  ]);
+});
+
 test.each(
   STATES.flatMap(state => [
     [state, 'admin'],

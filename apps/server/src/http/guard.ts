@@ -1,6 +1,6 @@
 import { type Endpoint, Refusal } from '@monitor-fiscal/domain';
 import type { FastifyInstance } from 'fastify';
-import { identifyViewer, type Viewer } from '../features/accounts/viewer';
+import { type Viewer, viewerIdentifier } from '../features/accounts/viewer';
 import type { Services } from '../services';
 
 declare module 'fastify' {
@@ -15,6 +15,7 @@ declare module 'fastify' {
 
 /** The session check and the subscription gate. A route that declares nothing gets both. */
 export function guardEveryRoute(server: FastifyInstance, { database, clock }: Services): void {
+  const identifyViewer = viewerIdentifier(database);
   server.decorateRequest('viewer', undefined);
   server.addHook('onRequest', async request => {
     const access = request.routeOptions.config.access ?? 'subscribed';
@@ -22,7 +23,7 @@ export function guardEveryRoute(server: FastifyInstance, { database, clock }: Se
       return;
     }
     const token = /^Bearer +(\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1];
-    const viewer = await identifyViewer(database, token, clock());
+    const viewer = await identifyViewer(token, clock());
     if (access === 'subscribed' && viewer.organization.subscriptionStatus === 'inactive') {
       throw new Refusal(
         'subscription_inactive',

@@ -6,6 +6,8 @@ import type { Download, Route } from '../features/route';
 import { RELEASE } from '../release';
 import type { Services } from '../services';
 
+const JSON_TYPE = 'application/json; charset=utf-8';
+
 function schemaOf({
   summary,
   access,
@@ -65,7 +67,10 @@ export function mountRoute(server: FastifyInstance, route: Route, services: Serv
         return reply.send(file.body);
       }
       return endpoint.reply
-        ? reply.status(endpoint.status ?? 200).send(result)
+        ? reply
+            .status(endpoint.status ?? 200)
+            .type(JSON_TYPE)
+            .send(result)
         : reply.status(204).send();
     },
   });

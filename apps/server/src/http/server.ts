@@ -1,11 +1,11 @@
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { Refusal } from '@monitor-fiscal/domain';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type * as z from 'zod';
 import { ROUTES } from '../features/routes';
 import { packageFile, RELEASE } from '../release';
@@ -70,9 +70,13 @@ export async function createServer(services: Services, webRoot = packageFile('di
     throw new Refusal('not_found', 'No such route');
   });
 
-  await server.register(helmet, {
+  // Fastify's plug-in for helmet would parse the policy again on every request.
+  const secure = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
   });
+  server.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, () => done()),
+  );
   guardEveryRoute(server, services);
   await server.register(rateLimit, {
     max: settings.requestsPerMinute,

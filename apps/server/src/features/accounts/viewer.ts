@@ -1,5 +1,6 @@
 import { type Day, dayIn, Refusal, subscriptionStatusOn } from '@monitor-fiscal/domain';
 import type { Me } from '@monitor-fiscal/domain/accounts';
+import DataLoader from 'dataloader';
 import type { Database } from '../../database/database';
 import { hashToken } from './tokens';
 
@@ -14,8 +15,8 @@ export interface Viewer extends Me {
 type StoredViewer = Omit<Viewer, 'today'>;
 
 // One statement outside any transaction: it runs before every request.
-const FIND_VIEWER = /* sql */ `
-  select json_build_object(
+const FIND_VIEWERS = /* sql */ `
+  select s.token_hash, json_build_object(
     'sessionId', s.id, 'sessionExpiresAt', s.expires_at, 'dataVersion', v.version,
     'member', json_build_object(
       'id', m.id, 'authUserId', m.auth_user_id, 'orgId', m.org_id, 'email', m.email,
@@ -31,18 +32,12 @@ const FIND_VIEWER = /* sql */ `
   join organizations o on o.id = m.org_id
   join municipalities t on t.id = o.municipality_id
   left join data_versions v on v.municipality_id = t.id
-  where s.token_hash = $1`;
+  where s.token_hash = any($1)`;
 
 export const noLongerAMember = (): Refusal =>
   new Refusal('member_removed', 'You are no longer a member of this organization');
 
-export async function identifyViewer(
-  database: Database,
-  token: string | undefined,
-  now: Date,
-): Promise<Viewer> {
-  const found = token ? await database.execute(FIND_VIEWER, [hashToken(token)]) : undefined;
-  const stored = found?.rows[0]?.viewer as StoredViewer | undefined;
+function admit(stored: StoredViewer | undefined, now: Date): Viewer {
   if (stored && stored.member.status !== 'active') {
     throw noLongerAMember();
   }
@@ -52,4 +47,17 @@ export async function identifyViewer(
   const today = dayIn(stored.municipality.timeZone, now);
   const subscriptionStatus = subscriptionStatusOn(today, stored.organization);
   return { ...stored, today, organization: { ...stored.organization, subscriptionStatus } };
+}
+
+/** Requests that arrive together share one statement. Nothing is remembered between them. */
+export function viewerIdentifier(database: Database) {
+  async function findViewers(hashes: readonly string[]) {
+    const { rows } = await database.execute(FIND_VIEWERS, [hashes]);
+    const found = new Map(rows.map(row => [row.token_hash, row.viewer as StoredViewer]));
+    return hashes.map(hash => found.get(hash));
+  }
+  const viewers = new DataLoader(findViewers, { cache: false, batchScheduleFn: setImmediate });
+
+  return async (token: string | undefined, now: Date): Promise<Viewer> =>
+    admit(token ? await viewers.load(hashToken(token)) : undefined, now);
 }

@@ -1,12 +1,14 @@
 import { daySchema, idSchema, type ParsedRequest } from '@monitor-fiscal/domain';
 import type { listTransfers, Transfer, TransferPage } from '@monitor-fiscal/domain/transfers';
-import { sql, type SqlBool } from 'kysely';
+import { type AliasableExpression, sql, type SqlBool } from 'kysely';
 import * as z from 'zod';
-import { readCursor, toPage } from '../paging';
+import { type JsonText, rowsAsJson } from '../../database/json';
+import { readCursor, toJsonPage } from '../paging';
 import type { MemberContext } from '../route';
-import { NET_TOTAL, ROW_COUNT, transfersMatching } from './matching';
+import { NET_TOTAL, NEWEST_FIRST, ROW_COUNT, transfersMatching } from './matching';
 
 const cursorKey = z.tuple([daySchema, idSchema]);
+const keyOf = ({ date, id }: Transfer) => [date, id];
 
 export const LISTED_COLUMNS = [
   'id',
@@ -23,39 +25,50 @@ export const LISTED_COLUMNS = [
   'period',
 ] as const;
 
-export async function readTransferPage(
-  context: MemberContext,
-  query: ParsedRequest<typeof listTransfers>['query'],
-): Promise<TransferPage> {
-  const after = readCursor(query.cursor, cursorKey);
+const listedWith = (paidFor: 'payeeName' | 'subProgram') =>
+  rowsAsJson<Transfer>([...LISTED_COLUMNS, `${paidFor} as paidFor`], NEWEST_FIRST).as('lines');
+const [SCHOOL_ROWS, TOWN_ROWS] = [listedWith('payeeName'), listedWith('subProgram')];
+
+type PageQuery = ParsedRequest<typeof listTransfers>['query'];
+
+/** One statement for the page and, on the first one, the whole filter's totals. */
+function selectPage(context: MemberContext, query: PageQuery) {
   const matching = transfersMatching(context, query);
-  const remaining = after
-    ? matching.where(sql<SqlBool>`(date, id) < (${after[0]}::date, ${after[1]}::uuid)`)
-    : matching;
-
-  const page = remaining
-    .select(LISTED_COLUMNS)
-    .select(query.scope === 'school' ? 'payeeName as paidFor' : 'subProgram as paidFor')
-    .orderBy('date', 'desc')
-    .orderBy('id', 'desc')
+  const page = matching
+    .selectAll()
+    .orderBy(NEWEST_FIRST)
     .limit(query.limit + 1);
-  const pageOf = (rows: Transfer[]) => toPage(rows, query.limit, row => [row.date, row.id]);
+  const linesOf = <Row>(rows: AliasableExpression<Row>) =>
+    context.db
+      .selectFrom(rows.as('page'))
+      .select(query.scope === 'school' ? SCHOOL_ROWS : TOWN_ROWS);
 
+  const after = readCursor(query.cursor, cursorKey);
   if (after) {
-    return pageOf(await page.execute());
+    return linesOf(page.where(sql<SqlBool>`(date, id) < (${after[0]}::date, ${after[1]}::uuid)`));
   }
   if (query.q) {
     // A search has to read every row, so it is totalled in the same pass.
-    const found = await page
-      .select(sql<number>`sum(amount_cents) over ()::bigint`.as('totalCents'))
-      .select(sql<number>`count(*) over ()`.as('count'))
-      .execute();
-    const rows = found.map(({ totalCents, count, ...row }) => row);
-    return { ...pageOf(rows), totalCents: found[0]?.totalCents ?? 0, count: found[0]?.count ?? 0 };
+    return linesOf(
+      page.select([
+        sql`sum(amount_cents) over ()`.as('sumOfAll'),
+        sql`count(*) over ()`.as('countOfAll'),
+      ]),
+    ).select([
+      sql<number>`coalesce(max(sum_of_all), 0)::bigint`.as('totalCents'),
+      sql<number>`coalesce(max(count_of_all), 0)`.as('count'),
+    ]);
   }
-  const [rows, totals] = await Promise.all([
-    page.execute(),
-    matching.select([NET_TOTAL.as('totalCents'), ROW_COUNT.as('count')]).executeTakeFirst(),
+  return matching.select([
+    linesOf(page).as('lines'),
+    NET_TOTAL.as('totalCents'),
+    ROW_COUNT.as('count'),
   ]);
-  return { ...pageOf(rows), ...totals };
+}
+
+export async function readTransferPage(
+  context: MemberContext,
+  query: PageQuery,
+): Promise<JsonText<TransferPage>> {
+  return toJsonPage(await selectPage(context, query).executeTakeFirstOrThrow(), query.limit, keyOf);
 }

@@ -96,7 +96,6 @@ export function transfersMatching(context: MemberContext, filter: TransferFilter
   return q?.trim() ? rows.where(where => fitsSearch(where, context, filter)) : rows;
 }
 
+export const NEWEST_FIRST = sql`date desc, id desc`;
 export const NET_TOTAL = sql<number>`coalesce(sum(amount_cents), 0)::bigint`;
 export const ROW_COUNT = sql<number>`count(*)`;
-/** A program's official name can change, so its newest payment has the say. */
-export const NEWEST_PROGRAM_NAME = sql<string>`(array_agg(program order by date desc, id desc))[1]`;

@@ -2,7 +2,7 @@ import { layOutProgramYear, type ProgramYear, yearRange } from '@monitor-fiscal/
 import { orNotFound } from '../paging';
 import type { MemberContext } from '../route';
 import { readCoverage } from './coverage';
-import { transfersMatching } from './matching';
+import { NEWEST_FIRST, transfersMatching } from './matching';
 
 export async function readProgramYear(
   context: MemberContext,
@@ -13,8 +13,7 @@ export async function readProgramYear(
   const [latest, payments, coverageOf] = await Promise.all([
     ofProgram
       .select(['programId', 'program', 'fund', 'groupId', 'id as latestTransferId'])
-      .orderBy('date', 'desc')
-      .orderBy('id', 'desc')
+      .orderBy(NEWEST_FIRST)
       .limit(1)
       .executeTakeFirst(),
     ofProgram

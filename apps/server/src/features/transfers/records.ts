@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import { orNotFound } from '../paging';
 import type { MemberContext } from '../route';
 import { LISTED_COLUMNS } from './list';
-import { transfersMatching } from './matching';
+import { NEWEST_FIRST, transfersMatching } from './matching';
 
 const RECORD_COLUMNS = [
   ...LISTED_COLUMNS,
@@ -48,8 +48,7 @@ export async function readFullTransfers(
   const records = await transfersMatching(context, filter)
     .select(RECORD_COLUMNS)
     .$narrowType<{ scope: TransferScope }>()
-    .orderBy('date', 'desc')
-    .orderBy('id', 'desc')
+    .orderBy(NEWEST_FIRST)
     .limit(MAX_EXPORTED_ROWS + 1)
     .execute();
   if (records.length > MAX_EXPORTED_ROWS) {

@@ -1,4 +1,4 @@
-import { yearOf } from '@monitor-fiscal/domain';
+import { type Day, yearOf } from '@monitor-fiscal/domain';
 import {
   type DayRange,
   type MoneyApart,
@@ -8,10 +8,10 @@ import {
   yearEarlier,
   yearRange,
 } from '@monitor-fiscal/domain/transfers';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { MemberContext } from '../route';
 import { readCoverage } from './coverage';
-import { NET_TOTAL, NEWEST_PROGRAM_NAME, ROW_COUNT, transfersMatching } from './matching';
+import { NET_TOTAL, ROW_COUNT, transfersMatching } from './matching';
 
 const LAST_DAY = '2199-12-31';
 
@@ -21,12 +21,23 @@ const readDays = (context: MemberContext, filter: TransferFilter) =>
     .groupBy('date')
     .execute();
 
-export const readProgramTotals = (context: MemberContext, filter: TransferFilter) =>
-  transfersMatching(context, filter)
-    .select(['programId', 'fund', NEWEST_PROGRAM_NAME.as('program')])
+export function readProgramTotals(context: MemberContext, filter: TransferFilter) {
+  const totals = transfersMatching(context, filter)
+    .select(['programId', 'fund', sql<Day>`max(date)`.as('lastPaidOn')])
     .select([NET_TOTAL.as('cents'), ROW_COUNT.as('count')])
-    .groupBy(['programId', 'fund'])
+    .groupBy(['programId', 'fund']);
+  // A program's official name can change, so its newest payment has the say.
+  const name = transfersMatching(context, { scope: filter.scope })
+    .select('program')
+    .where(sql<SqlBool>`(fund, date, program_id) = (totals.fund, last_paid_on, totals.program_id)`)
+    .orderBy('id', 'desc')
+    .limit(1);
+  return context.db
+    .selectFrom(totals.as('totals'))
+    .select(['programId', 'fund', name.$asScalar().as('program'), 'cents', 'count'])
+    .$narrowType<{ program: string }>()
     .execute();
+}
 
 export async function readTransfersSummary(
   context: MemberContext,
@@ -34,14 +45,13 @@ export async function readTransfersSummary(
 ): Promise<TransfersSummary> {
   const { from, to = LAST_DAY } = filter;
   const before = yearEarlier({ from: from ?? to, to });
-  const [days, earlierDays, programs, coverageOf] = await Promise.all([
-    readDays(context, filter),
-    // With no first day, the year before is among the filter's own days.
-    from ? readDays(context, { ...filter, ...before }) : undefined,
+  const [bothYears, programs, coverageOf] = await Promise.all([
+    readDays(context, { ...filter, from: from && before.from }),
     readProgramTotals(context, filter),
     readCoverage(context),
   ]);
-  const daysBefore = earlierDays ?? days.filter(day => day.date <= before.to);
+  const days = bothYears.filter(day => !from || day.date >= from);
+  const daysBefore = bothYears.filter(day => day.date <= before.to);
   return summarizeTransfers(filter, { days, daysBefore, programs }, coverageOf(filter));
 }
 
