@@ -67,3 +67,17 @@ export function pdfTexts(file) {
       .join(''),
   );
 }
+
+/** The days whose stored total is not the sum of their transfers. */
+export async function daysOutOfStep({ execute }) {
+  const { rows } = await execute(`
+    select municipality_id, fund, scope, date from (
+      select municipality_id, fund, scope, date, year, amount_cents, transfer_count from transfer_days
+      union all
+      select municipality_id, fund, scope, date, year, -amount_cents, -1 from transfers
+      where not withdrawn
+    ) both_sides
+    group by municipality_id, fund, scope, date, year
+    having sum(amount_cents) <> 0 or sum(transfer_count) <> 0`);
+  return rows;
+}

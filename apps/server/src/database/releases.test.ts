@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { openEmptyPool } from '../../testing/database';
+import { daysOutOfStep } from '../../testing/transferRows';
 import { restoreBackup } from './backup/restore';
 import { databaseOn } from './database';
 import { MIGRATIONS } from './migrations';
@@ -23,4 +24,5 @@ test("release 0.1.0's fictional demo database opens whole", async () => {
     'select count(*), sum(amount_cents) as total from transfers',
   );
   expect(rows).toEqual([{ count: 1496, total: 32129347110 }]);
+  expect(await daysOutOfStep(database)).toEqual([]);
 });

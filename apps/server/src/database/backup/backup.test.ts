@@ -6,6 +6,8 @@ import { openEmptyPool } from '../../../testing/database';
 import { startInstallation } from '../../../testing/installation';
 import { oneOfEachRecord } from '../../../testing/records';
 import { loadFictionalTown } from '../../demo/load';
+import { daysOutOfStep } from '../../../testing/transferRows';
+import { databaseOn } from '../database';
 import { openPglite } from '../embedded/pglite';
 import { tablesInOrder } from './format';
 import { restoreBackup } from './restore';
@@ -50,6 +52,7 @@ test('every row survives a move into the embedded database and out of it again',
   const original = await contentsOf(app.services.database.pool);
   expect(original.notes).toHaveLength(1);
   expect(await contentsOf(last)).toEqual(original);
+  expect(await daysOutOfStep(await databaseOn(last, false))).toEqual([]);
 });
 
 test.each([

@@ -19,12 +19,16 @@ export interface TableShape {
   columns: string;
 }
 
-/** The product's tables, each after those it refers to. Jobs are left out: they are planned anew. */
+/**
+ * The product's tables, each after those it refers to. Jobs and the days' totals are left out: the
+ * first are planned anew, and the second are added up again as the transfers go in.
+ */
 export async function tablesInOrder(connection: Connection): Promise<TableShape[]> {
   const { rows } = await connection.query(/* sql */ `
     with recursive depths (table_id, depth) as (
       select oid, 0 from pg_class
-      where relkind = 'r' and relnamespace = current_schema()::regnamespace and relname <> 'migrations'
+      where relkind = 'r' and relnamespace = current_schema()::regnamespace
+        and relname not in ('migrations', 'transfer_days')
       union
       select conrelid, depth + 1 from depths
       join pg_constraint on contype = 'f' and confrelid = table_id and conrelid <> confrelid

@@ -5,6 +5,7 @@ import fiscal from './004-fiscal';
 import projects from './005-projects';
 import tracking from './006-tracking';
 import readings from './007-readings';
+import transferDays from './008-transfer-days';
 
 /** In order. A released migration never changes: add the next number instead. */
 export const MIGRATIONS: readonly string[] = [
@@ -15,4 +16,5 @@ export const MIGRATIONS: readonly string[] = [
   projects,
   tracking,
   readings,
+  transferDays,
 ];

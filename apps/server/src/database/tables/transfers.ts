@@ -19,6 +19,9 @@ export interface TransfersTables {
       /** The row's official names and numbers, through `foldText`. */
       searchText: string;
     };
+  /** Kept by triggers on `transfers`. A day whose transfers all went stays, with a count of 0. */
+  transferDays: Pick<TransferRecord, 'fund' | 'scope' | 'date' | 'amountCents'> &
+    ReadFor & { transferCount: number };
   withheldAmounts: WithheldRecord & ReadFor;
   fndePayees: {
     municipalityId: string;

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { type JsonText, rowsAsJson } from '../../database/json';
 import { readCursor, toJsonPage } from '../paging';
 import type { MemberContext } from '../route';
-import { NET_TOTAL, NEWEST_FIRST, ROW_COUNT, transfersMatching } from './matching';
+import { amountsMatching, NEWEST_FIRST, TOTALS, transfersMatching } from './matching';
 
 const cursorKey = z.tuple([daySchema, idSchema]);
 const keyOf = ({ date, id }: Transfer) => [date, id];
@@ -33,8 +33,7 @@ type PageQuery = ParsedRequest<typeof listTransfers>['query'];
 
 /** One statement for the page and, on the first one, the whole filter's totals. */
 function selectPage(context: MemberContext, query: PageQuery) {
-  const matching = transfersMatching(context, query);
-  const page = matching
+  const page = transfersMatching(context, query)
     .selectAll()
     .orderBy(NEWEST_FIRST)
     .limit(query.limit + 1);
@@ -59,11 +58,7 @@ function selectPage(context: MemberContext, query: PageQuery) {
       sql<number>`coalesce(max(count_of_all), 0)`.as('count'),
     ]);
   }
-  return matching.select([
-    linesOf(page).as('lines'),
-    NET_TOTAL.as('totalCents'),
-    ROW_COUNT.as('count'),
-  ]);
+  return amountsMatching(context, query).select(linesOf(page).as('lines')).select(TOTALS);
 }
 
 export async function readTransferPage(

@@ -3,29 +3,30 @@ import {
   programIdsCalled,
   type TransferFilter,
 } from '@monitor-fiscal/domain/transfers';
-import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import type { Tables } from '../../database/tables';
 import type { MemberContext } from '../route';
 
-type Where = ExpressionBuilder<Tables, 'transfers'>;
 type Condition = Expression<SqlBool>;
+
+const where = expressionBuilder<Tables, 'transfers'>();
+// Written as in the partial index, which a parameter would rule out.
+const STANDING = sql<SqlBool>`not withdrawn`;
 
 /** One parameter however long the list, so the statement is prepared once. */
 const isAnyOf = (column: 'programId' | 'program', values: string[]): Condition =>
   sql`${sql.ref(column)} = any(${values})`;
 
-/** The rows that count: a fund's money in some days, before any narrower choice. */
+/** A fund's money in some days, before any narrower choice. It fits rows and days' totals alike. */
 function countedIn({ db, viewer }: MemberContext, { fund, scope, from, to }: TransferFilter) {
-  let rows = db
-    .selectFrom('transfers')
-    .where('municipalityId', '=', viewer.municipality.id)
-    .where('scope', '=', scope ?? 'federal')
-    // Written as in the partial index, which a parameter would rule out.
-    .where(sql<SqlBool>`not withdrawn`);
-  // Naming both funds lets the index still narrow by scope and date.
-  rows = fund
-    ? rows.where('fund', '=', fund)
-    : rows.where(sql<SqlBool>`fund in ('health', 'education')`);
+  const conditions: Condition[] = [
+    where('municipalityId', '=', viewer.municipality.id),
+    where('scope', '=', scope ?? 'federal'),
+    // Naming both funds lets the index still narrow by scope and date.
+    fund ? where('fund', '=', fund) : sql`fund in ('health', 'education')`,
+    ...(from ? [where('date', '>=', from)] : []),
+    ...(to ? [where('date', '<=', to)] : []),
+  ];
   if (scope === 'school') {
     // A year that lacks some school is unknown as a whole, or its total would be too low.
     const partialYears = db
@@ -34,13 +35,15 @@ function countedIn({ db, viewer }: MemberContext, { fund, scope, from, to }: Tra
       .where('municipalityId', '=', viewer.municipality.id)
       .where('sourceId', '=', 'fnde')
       .where('partial', '=', true);
-    rows = rows.where('year', 'not in', partialYears);
+    conditions.push(where('year', 'not in', partialYears));
   }
-  rows = from ? rows.where('date', '>=', from) : rows;
-  return to ? rows.where('date', '<=', to) : rows;
+  return conditions;
 }
 
-function hasWord(where: Where, word: string): Condition {
+const rowsWhere = ({ db }: MemberContext, conditions: Condition[]) =>
+  db.selectFrom('transfers').where(where.and([STANDING, ...conditions]));
+
+function hasWord(word: string): Condition {
   const digits = /^0*(\d+)$/.exec(word)?.[1];
   const pattern = digits ? `\\m0*${digits}(\\D|$)` : `\\m${word}`;
   // The regular expression decides, but it is slow: the tests before it settle most rows.
@@ -56,7 +59,7 @@ function hasWord(where: Where, word: string): Condition {
   ]);
 }
 
-function fitsSearch(where: Where, context: MemberContext, filter: TransferFilter): Condition {
+function fitsSearch(context: MemberContext, filter: TransferFilter): Condition {
   const { cents, words, ...references } = interpretSearch(filter.q ?? '');
   const fits: Condition[] = [];
   for (const column of ['bankOrder', 'bankOrderNumber', 'ordinance', 'caseNumber'] as const) {
@@ -67,7 +70,7 @@ function fitsSearch(where: Where, context: MemberContext, filter: TransferFilter
   }
   if (cents !== undefined) {
     // A bank may show a day's orders into one account as a single credit.
-    const daysWithThatTotal = countedIn(context, filter)
+    const daysWithThatTotal = rowsWhere(context, countedIn(context, filter))
       .select(['date', 'account'])
       .groupBy(['date', 'account'])
       .having(sql`sum(amount_cents)`, '=', cents);
@@ -78,24 +81,53 @@ function fitsSearch(where: Where, context: MemberContext, filter: TransferFilter
     );
   }
   if (words) {
-    fits.push(where.and(words.map(word => hasWord(where, word))));
+    fits.push(where.and(words.map(hasWord)));
   }
   return where.or(fits);
 }
 
-/** The one filter. The list, its totals, the chart and every export start from these rows. */
-export function transfersMatching(context: MemberContext, filter: TransferFilter) {
+/** The choices that tell one day's rows apart. */
+function narrowedBy(context: MemberContext, filter: TransferFilter): Condition[] {
   const { program, minCents, maxCents, q } = filter;
-  let rows = countedIn(context, filter);
+  const conditions: Condition[] = [];
   if (program?.length) {
     const ids = program.flatMap(value => value.split(',')).map(id => id.trim());
-    rows = rows.where(where => where.or([isAnyOf('programId', ids), isAnyOf('program', program)]));
+    conditions.push(where.or([isAnyOf('programId', ids), isAnyOf('program', program)]));
   }
-  rows = minCents === undefined ? rows : rows.where('amountCents', '>=', minCents);
-  rows = maxCents === undefined ? rows : rows.where('amountCents', '<=', maxCents);
-  return q?.trim() ? rows.where(where => fitsSearch(where, context, filter)) : rows;
+  if (minCents !== undefined) {
+    conditions.push(where('amountCents', '>=', minCents));
+  }
+  if (maxCents !== undefined) {
+    conditions.push(where('amountCents', '<=', maxCents));
+  }
+  return q?.trim() ? [...conditions, fitsSearch(context, filter)] : conditions;
+}
+
+/** The one filter. The list, its totals, the chart and every export start from these rows. */
+export const transfersMatching = (context: MemberContext, filter: TransferFilter) =>
+  rowsWhere(context, [...countedIn(context, filter), ...narrowedBy(context, filter)]);
+
+/** The same money for adding up: whole days at a time, unless the filter splits them. */
+export function amountsMatching(context: MemberContext, filter: TransferFilter) {
+  const [counted, narrowed] = [countedIn(context, filter), narrowedBy(context, filter)];
+  const amounts =
+    narrowed.length > 0
+      ? rowsWhere(context, [...counted, ...narrowed]).select([
+          'date',
+          'amountCents',
+          sql<number>`1`.as('transferCount'),
+        ])
+      : context.db
+          .selectFrom('transferDays')
+          .where(where.and([sql<SqlBool>`transfer_count > 0`, ...counted]))
+          .select(['date', 'amountCents', 'transferCount']);
+  return context.db.selectFrom(amounts.as('amounts'));
 }
 
 export const NEWEST_FIRST = sql`date desc, id desc`;
 export const NET_TOTAL = sql<number>`coalesce(sum(amount_cents), 0)::bigint`;
-export const ROW_COUNT = sql<number>`count(*)`;
+/** Selected from `amountsMatching`. */
+export const TOTALS = [
+  NET_TOTAL.as('totalCents'),
+  sql<number>`coalesce(sum(transfer_count), 0)`.as('count'),
+];

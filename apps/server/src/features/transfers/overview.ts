@@ -9,7 +9,7 @@ import {
 import { readInstalmentFlags } from '../../database/instalmentFlags';
 import type { MemberContext } from '../route';
 import { readCoverage } from './coverage';
-import { NET_TOTAL, ROW_COUNT, transfersMatching } from './matching';
+import { amountsMatching, TOTALS } from './matching';
 
 export async function readTransfersOverview(context: MemberContext): Promise<TransfersOverview> {
   const { db, viewer, today, now } = context;
@@ -20,8 +20,8 @@ export async function readTransfersOverview(context: MemberContext): Promise<Tra
   async function totalOf(fund: Fund, range: DayRange): Promise<FundTotal> {
     const [coverageOf, total] = await Promise.all([
       coverage,
-      transfersMatching(context, { fund, ...range })
-        .select([NET_TOTAL.as('totalCents'), ROW_COUNT.as('count')])
+      amountsMatching(context, { fund, ...range })
+        .select(TOTALS)
         .executeTakeFirstOrThrow(),
     ]);
     return coverageOf({ fund }).knowsAllOf(range) ? total : null;

@@ -11,12 +11,12 @@ import {
 import { sql, type SqlBool } from 'kysely';
 import type { MemberContext } from '../route';
 import { readCoverage } from './coverage';
-import { NET_TOTAL, ROW_COUNT, transfersMatching } from './matching';
+import { amountsMatching, NET_TOTAL, transfersMatching } from './matching';
 
 const LAST_DAY = '2199-12-31';
 
 const readDays = (context: MemberContext, filter: TransferFilter) =>
-  transfersMatching(context, filter)
+  amountsMatching(context, filter)
     .select(['date', NET_TOTAL.as('cents')])
     .groupBy('date')
     .execute();
@@ -24,7 +24,7 @@ const readDays = (context: MemberContext, filter: TransferFilter) =>
 export function readProgramTotals(context: MemberContext, filter: TransferFilter) {
   const totals = transfersMatching(context, filter)
     .select(['programId', 'fund', sql<Day>`max(date)`.as('lastPaidOn')])
-    .select([NET_TOTAL.as('cents'), ROW_COUNT.as('count')])
+    .select([NET_TOTAL.as('cents'), sql<number>`count(*)`.as('count')])
     .groupBy(['programId', 'fund']);
   // A program's official name can change, so its newest payment has the say.
   const name = transfersMatching(context, { scope: filter.scope })
