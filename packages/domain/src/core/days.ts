@@ -1,5 +1,5 @@
 import { lightFormat, parseISO } from 'date-fns';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import * as z from 'zod';
 
 /** A calendar day, `YYYY-MM-DD`. Days compare as strings and never pass through a time zone. */
@@ -63,20 +63,30 @@ export function parseDay(text: string): Day | null {
 /** `31/12/2026` */
 export const formatBrazilianDay = (day: Day): string => day.split('-').reverse().join('/');
 
-const dayFormats = new Map<string, Intl.DateTimeFormat>();
+function calendarOf(timeZone: string): (instant: Date) => Day {
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  // Formatting is slow, every request asks, and a day only ever changes on the minute.
+  let last = { minute: NaN, day: '' };
+  return instant => {
+    const minute = Math.floor(instant.getTime() / millisecondsInMinute);
+    if (minute !== last.minute) {
+      const [month, day, year] = format.format(instant).split('/');
+      last = { minute, day: `${year}-${month}-${day}` };
+    }
+    return last.day;
+  };
+}
+
+const calendars = new Map<string, (instant: Date) => Day>();
 
 /** The day it is in that time zone at that instant. */
 export function dayIn(timeZone: string, instant: Date): Day {
-  let format = dayFormats.get(timeZone);
-  if (!format) {
-    format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
-    dayFormats.set(timeZone, format);
-  }
-  const [month, day, year] = format.format(instant).split('/');
-  return `${year}-${month}-${day}`;
+  const calendar = calendars.get(timeZone) ?? calendarOf(timeZone);
+  calendars.set(timeZone, calendar);
+  return calendar(instant);
 }
