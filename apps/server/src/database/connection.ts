@@ -46,8 +46,10 @@ export const TYPE_PARSERS: Record<number, (text: string) => unknown> = {
   [NUMERIC]: Number,
 };
 
-/** The SQLSTATE of a failed statement, such as `23505` for a unique violation. */
+/** The SQLSTATE of a failed statement. */
 export function sqlStateOf(error: unknown): string | undefined {
   const code = error instanceof Error && 'code' in error ? String(error.code) : '';
   return /^\d[0-9A-Z]{4}$|^(P0|XX)\d{3}$/.test(code) ? code : undefined;
 }
+
+export const isUniqueViolation = (error: unknown): boolean => sqlStateOf(error) === '23505';

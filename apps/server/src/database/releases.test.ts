@@ -7,9 +7,9 @@ import { restoreBackup } from './backup/restore';
 import { databaseOn } from './database';
 import { MIGRATIONS } from './migrations';
 
-test('the migrations of release 0.1.0 are never edited', () => {
-  expect(hash('sha256', MIGRATIONS.slice(0, 6).join(''))).toBe(
-    '80bf0ef57b95e8f2ec311dce84d4f1a1e45e200067a410c7dcc452de53c48b5e',
+test('released migrations are never edited', () => {
+  expect(hash('sha256', MIGRATIONS.slice(0, 8).join(''))).toBe(
+    '866a59068ca4104c0e294c04aaa01d3da211eccf3957b291b6c5a00afa723d38',
   );
 });
 

@@ -91,7 +91,14 @@ export async function inTransaction<T>(
 
   function end(command: 'commit' | 'rollback') {
     ended = true;
-    return connection.query(command).finally(connection.release);
+    const sent = connection.query(command);
+    if (mode === 'write') {
+      return sent.finally(connection.release);
+    }
+    // Nothing hangs on how a read ends, so that can travel with the session's next statements.
+    sent.catch(() => undefined);
+    connection.release();
+    return Promise.resolve();
   }
 
   let result: T;
@@ -105,13 +112,6 @@ export async function inTransaction<T>(
     await end('rollback').catch(() => undefined);
     throw error;
   }
-  if (mode === 'write') {
-    await end('commit');
-  } else {
-    // Nothing hangs on a read's commit, so it can travel with the session's next statements.
-    ended = true;
-    connection.query('commit').catch(() => undefined);
-    connection.release();
-  }
+  await end('commit');
   return result;
 }

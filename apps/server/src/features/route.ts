@@ -4,7 +4,7 @@ import type { JsonText } from '../database/json';
 import type { Db } from '../database/transaction';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
-import type { Viewer } from './accounts/viewer';
+import { tenantOf, type Viewer } from './accounts/viewer';
 
 export interface MemberContext {
   /** The request's transaction. It sees this member's tenant and nothing else. */
@@ -64,12 +64,7 @@ export function memberRoute<E extends Endpoint>(
       if (!viewer) {
         throw new Error(`${endpoint.path} is public, so it has no member to act as`);
       }
-      const tenant = {
-        municipalityId: viewer.municipality.id,
-        orgId: viewer.organization.id,
-        memberId: viewer.member.id,
-      };
-      return database.asMember(tenant, mode, db =>
+      return database.asMember(tenantOf(viewer), mode, db =>
         handler({ ...inputOf<E>(request), db, viewer, now, today: viewer.today }),
       );
     },

@@ -1,4 +1,5 @@
 import { type Day, historyYears, type Instant, yearOf } from '@monitor-fiscal/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { markDataChanged } from '../database/dataVersion';
 import { SourceFailure } from '../sources/failure';
@@ -9,7 +10,7 @@ import type { PendingSlice, StoreContext } from './connector';
 /** The slice year of a source that has no years. */
 export const ALL_YEARS = 0;
 
-const OLD_YEARS_REREAD_MS = 30 * 86_400_000;
+const OLD_YEARS_REREAD_MS = 30 * millisecondsInDay;
 
 /** This year and the last still change often. */
 export const isRecentYear = (year: number, today: Day) => year >= yearOf(today) - 1;

@@ -1,6 +1,6 @@
 import pRetry from 'p-retry';
 import { PgBoss } from 'pg-boss';
-import { sqlStateOf } from '../database/connection';
+import { isUniqueViolation } from '../database/connection';
 import type { Services } from '../services';
 
 const QUEUE_OPTIONS = {
@@ -15,8 +15,6 @@ const QUEUE_OPTIONS = {
 } as const;
 
 export type Queues = Awaited<ReturnType<typeof openQueues>>;
-
-const UNIQUE_VIOLATION = '23505';
 
 async function startBoss({ database, log }: Services): Promise<PgBoss> {
   const boss = new PgBoss({
@@ -34,7 +32,7 @@ export async function openQueues(services: Services, stopping: AbortSignal) {
   // Workers that start together race to install the queue's schema; the loser then finds it there.
   const boss = await pRetry(() => startBoss(services), {
     retries: 2,
-    shouldRetry: ({ error }) => sqlStateOf(error) === UNIQUE_VIOLATION,
+    shouldRetry: ({ error }) => isUniqueViolation(error),
   });
 
   async function work<Data extends object>(

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { type Day, dayIn, type Instant, subscriptionStatusOn } from '../core';
 import type { Me } from './session';
 
@@ -30,6 +31,6 @@ export function dataAccessAt(known: KnownStanding, now: Date): { access: DataAcc
   if (subscriptionStatusOn(today, known.organization) === 'inactive') {
     return { access: 'lapsedOffline', today };
   }
-  const daysOffline = (now.getTime() - Date.parse(known.checkedAt)) / 86_400_000;
+  const daysOffline = (now.getTime() - Date.parse(known.checkedAt)) / millisecondsInDay;
   return { access: daysOffline >= MAX_OFFLINE_DAYS ? 'tooLongOffline' : 'open', today };
 }

@@ -90,7 +90,6 @@ export const transferDetailSchema = fullTransferSchema.extend({
 export type TransferDetail = z.infer<typeof transferDetailSchema>;
 
 export const programChoiceSchema = programRef.extend({ fund: fundSchema });
-export type ProgramChoice = z.infer<typeof programChoiceSchema>;
 
 const programTotalSchema = programChoiceSchema.extend({ cents: centsSchema, count: z.int() });
 export type ProgramTotal = z.infer<typeof programTotalSchema>;

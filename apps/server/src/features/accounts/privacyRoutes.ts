@@ -4,7 +4,7 @@ import { exportUserRecords } from '../../database/userRecords';
 import { eraseMember } from '../members/membership';
 import { accountsRoute, type Download, type Route } from '../route';
 import { withOwnPassword } from './credentials';
-import type { Viewer } from './viewer';
+import { tenantOf, type Viewer } from './viewer';
 
 async function exportAccountRecords(db: Db, { member }: Viewer) {
   const [sessions, accountHistory] = await Promise.all([
@@ -33,14 +33,13 @@ const exportRoute: Route = {
       throw new Error('An export needs a member');
     }
     const { member, organization, municipality, today } = viewer;
-    const tenant = { municipalityId: municipality.id, orgId: member.orgId, memberId: member.id };
     const data = {
       exportedAt: now.toISOString(),
       member,
       organization,
       municipality,
       ...(await database.asAccounts(db => exportAccountRecords(db, viewer))),
-      ...(await database.asMember(tenant, 'read', exportUserRecords)),
+      ...(await database.asMember(tenantOf(viewer), 'read', exportUserRecords)),
     };
     return { name: `monitor-fiscal-meus-dados-${today}.json`, body: JSON.stringify(data, null, 2) };
   },

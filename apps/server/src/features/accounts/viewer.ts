@@ -1,7 +1,7 @@
 import { type Day, dayIn, Refusal, subscriptionStatusOn } from '@monitor-fiscal/domain';
 import type { Me } from '@monitor-fiscal/domain/accounts';
 import DataLoader from 'dataloader';
-import type { Database } from '../../database/database';
+import type { Database, Tenant } from '../../database/database';
 import { hashToken } from './tokens';
 
 /** Who is asking. Read afresh on every request, so a change takes effect on the next one. */
@@ -11,6 +11,12 @@ export interface Viewer extends Me {
   today: Day;
   dataVersion: string | null;
 }
+
+export const tenantOf = ({ municipality, member }: Viewer): Tenant => ({
+  municipalityId: municipality.id,
+  orgId: member.orgId,
+  memberId: member.id,
+});
 
 type StoredViewer = Omit<Viewer, 'today'>;
 

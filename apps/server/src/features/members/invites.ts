@@ -6,7 +6,7 @@ import {
   type Member,
   type Role,
 } from '@monitor-fiscal/domain/accounts';
-import { sqlStateOf } from '../../database/connection';
+import { isUniqueViolation } from '../../database/connection';
 import { queueMail } from '../../delivery/mail/outbox';
 import type { Settings } from '../../settings';
 import { inviteLetter } from '../accounts/letters';
@@ -14,8 +14,6 @@ import { issueLink } from '../accounts/links';
 import { countAttempt, type Counter, tooManyAttempts } from '../accounts/throttle';
 import { audit, type OrganizationChange } from './audit';
 import { MEMBER_COLUMNS, rosterOf } from './roster';
-
-const UNIQUE_VIOLATION = '23505';
 
 /** Mails a new link, which replaces any earlier one. */
 async function sendInvite(
@@ -98,7 +96,7 @@ export async function activateMember(change: OrganizationChange, { id }: { id: s
       .where('id', '=', id)
       .execute();
   } catch (error) {
-    throw sqlStateOf(error) === UNIQUE_VIOLATION
+    throw isUniqueViolation(error)
       ? new Refusal('address_in_use', 'This address is a member of another organization')
       : error;
   }

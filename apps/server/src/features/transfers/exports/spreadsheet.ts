@@ -1,4 +1,9 @@
-import { formatBrazilianDay, formatReais, type Municipality } from '@monitor-fiscal/domain';
+import {
+  type Cents,
+  formatBrazilianDay,
+  formatReais,
+  type Municipality,
+} from '@monitor-fiscal/domain';
 import {
   accountText,
   formatCnpj,
@@ -38,6 +43,12 @@ const COLUMNS: Record<string, (transfer: FullTransfer) => Cell> = {
   Fonte: ({ sourceId }) => TRANSFER_SOURCE_NAMES[sourceId].pt,
 };
 
+function amountCell(cents: Cents) {
+  const value = formatReais(cents).replaceAll('.', '');
+  // A negative amount begins like a formula, but has to stay a number. Options on a cell are slow.
+  return cents < 0 ? { value, escape_formulas: false } : value;
+}
+
 /** As Brazilian Excel reads it: a byte order mark, semicolons and decimal commas. */
 export function writeSpreadsheet(town: Municipality, transfers: FullTransfer[]): string {
   const cellsOf = Object.values(COLUMNS);
@@ -49,9 +60,6 @@ export function writeSpreadsheet(town: Municipality, transfers: FullTransfer[]):
     record_delimiter: 'windows',
     quoted_match: /[\r\n]/,
     escape_formulas: true,
-    cast: {
-      // A negative amount begins like a formula, but has to stay a number.
-      number: cents => ({ value: formatReais(cents).replaceAll('.', ''), escape_formulas: false }),
-    },
+    cast: { number: amountCell },
   });
 }
