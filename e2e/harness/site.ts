@@ -34,6 +34,8 @@ export async function startSite({ env = {}, loadTown = true } = {}) {
       locale: 'pt-BR',
       timezoneId: DEMO_TOWN.timeZone,
       hasTouch: true,
+      // Or every phone would download the whole build again for its offline copy.
+      serviceWorkers: 'block',
       ...options,
     });
     context.setDefaultTimeout(20_000);

@@ -1,21 +1,21 @@
 @font-face {
   font-family: Inter-Regular;
-  src: url('../assets/fonts/Inter-Regular.ttf');
+  src: url('web-fonts/Inter-Regular.woff2');
   font-display: swap;
 }
 @font-face {
   font-family: Inter-SemiBold;
-  src: url('../assets/fonts/Inter-SemiBold.ttf');
+  src: url('web-fonts/Inter-SemiBold.woff2');
   font-display: swap;
 }
 @font-face {
   font-family: Inter-Bold;
-  src: url('../assets/fonts/Inter-Bold.ttf');
+  src: url('web-fonts/Inter-Bold.woff2');
   font-display: swap;
 }
 @font-face {
   font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  src: url('web-fonts/MaterialDesignIcons.woff2');
   font-display: block;
 }
 
