@@ -5,7 +5,7 @@ import { Text } from 'react-native';
 import { standIn } from '../../testing';
 import { useHome } from '../hooks/useHome';
 import { CACHE_KEY, eraseCache, MemberCache } from './cache';
-import { MAX_CACHE_CHARACTERS, serializeWithinLimits } from './cacheLimits';
+import { MAX_CACHE_CHARACTERS, MAX_CACHED_READINGS, serializeWithinLimits } from './cacheLimits';
 import { queryClient, reloadShownReadings } from './queryClient';
 
 function LateWorks() {
@@ -96,4 +96,17 @@ test('the cache is bounded, and a busy module does not evict a quiet one', () =>
     ['/transfers', 209],
     ['/works', 1],
   ]);
+});
+
+test('memory is bounded too, and keeps what is on screen and the quiet modules', async () => {
+  const read = (...queryKey) => queryClient.fetchQuery({ queryKey, queryFn: () => 'reply' });
+  await open();
+  await screen.findByText('2, no error');
+  await read('/works');
+  for (let search = 0; search < 2 * MAX_CACHED_READINGS; search++) {
+    await read('/transfers', search);
+  }
+
+  const held = path => queryClient.getQueryCache().findAll({ queryKey: [path] }).length;
+  expect(['/home', '/works', '/transfers'].map(held)).toEqual([1, 1, MAX_CACHED_READINGS - 1]);
 });

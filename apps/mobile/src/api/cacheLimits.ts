@@ -1,9 +1,10 @@
+import type { QueryCache } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import * as z from 'zod';
 
 /** Android reads at most 2 MB from storage in one row, and accents take two bytes. */
 export const MAX_CACHE_CHARACTERS = 1_500_000;
-const MAX_CACHED_READINGS = 150;
+export const MAX_CACHED_READINGS = 150;
 const MAX_CACHED_PAGES = 6;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
@@ -35,7 +36,9 @@ function forStorage(query: StoredQuery): StoredQuery {
 }
 
 /** Newest first, taking turns among endpoints so that a busy module never evicts a quiet one. */
-function inOrderOfWorth(queries: StoredQuery[]): StoredQuery[] {
+function inOrderOfWorth<Held extends Pick<StoredQuery, 'queryKey' | 'state'>>(
+  queries: Held[],
+): Held[] {
   const seen = new Map<unknown, number>();
   return [...queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
@@ -46,6 +49,17 @@ function inOrderOfWorth(queries: StoredQuery[]): StoredQuery[] {
     })
     .sort((a, b) => a.turn - b.turn || a.age - b.age)
     .map(({ query }) => query);
+}
+
+/** Memory holds as many readings as the device does, besides those on screen or on their way. */
+export function forgetSurplus(cache: QueryCache): void {
+  const idle = cache.findAll({
+    fetchStatus: 'idle',
+    predicate: query => query.getObserversCount() === 0 && query.state.status !== 'pending',
+  });
+  for (const query of inOrderOfWorth(idle).slice(MAX_CACHED_READINGS)) {
+    cache.remove(query);
+  }
 }
 
 export function serializeWithinLimits(client: PersistedClient): string {

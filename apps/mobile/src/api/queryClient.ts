@@ -1,7 +1,8 @@
 import type { Endpoint, ReplyOf } from '@monitor-fiscal/domain';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, QueryCache, QueryClient } from '@tanstack/react-query';
 import { i18n } from '../locales';
 import { showToast } from '../stores/toast';
+import { forgetSurplus } from './cacheLimits';
 import { isOnline } from './connection';
 import { ApiFailure } from './failure';
 import { isSoundCopy, keyOf, type Read } from './reads';
@@ -10,13 +11,14 @@ import { isSoundCopy, keyOf, type Read } from './reads';
 const concernsSession = (error: Error) =>
   error instanceof ApiFailure && (error.status === 401 || error.code === 'subscription_inactive');
 
-export const queryClient = new QueryClient({
+export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
     onError(error, query) {
       if (query.state.data !== undefined && !query.meta?.quiet && !concernsSession(error)) {
         showToast(i18n.t('refreshFailed'));
       }
     },
+    onSettled: () => forgetSurplus(queryClient.getQueryCache()),
   }),
   defaultOptions: {
     queries: {
@@ -43,21 +45,26 @@ export async function reloadReadings(...endpoints: Endpoint[]): Promise<void> {
   );
 }
 
-/** Changes the held copy of one reply, to show a write before the server is asked again. */
+function amendHeld<Held>(queryKey: unknown[], amend: (held: Held) => Held) {
+  const state = queryClient.getQueryState<Held>(queryKey);
+  if (state?.data !== undefined) {
+    void queryClient.cancelQueries({ queryKey }, { revert: false });
+    queryClient.setQueryData(queryKey, amend(state.data), { updatedAt: state.dataUpdatedAt });
+  }
+}
+
+/** Changes the held reply, or each held page, to show a write before the server is asked again. */
 export function amendReading<E extends Endpoint>(
   read: Read<E>,
   amend: (reply: ReplyOf<E>) => ReplyOf<E>,
 ): void {
-  const queryKey = keyOf(read, 'reply');
-  const state = queryClient.getQueryState(queryKey);
-  if (state && isSoundCopy(read.endpoint, state.data)) {
-    void queryClient.cancelQueries({ queryKey }, { revert: false });
-    queryClient.setQueryData(
-      queryKey,
-      { reply: amend(state.data.reply) },
-      { updatedAt: state.dataUpdatedAt },
-    );
-  }
+  const amendCopy = (copy: unknown) =>
+    isSoundCopy(read.endpoint, copy) ? { reply: amend(copy.reply) } : copy;
+  amendHeld(keyOf(read, 'reply'), amendCopy);
+  amendHeld<InfiniteData<unknown>>(keyOf(read, 'pages'), list => ({
+    ...list,
+    pages: list.pages.map(amendCopy),
+  }));
 }
 
 /** Joins the requests already on their way, and starts the others. */

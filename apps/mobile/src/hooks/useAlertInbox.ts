@@ -2,16 +2,15 @@ import type { AlertEvent } from '@monitor-fiscal/domain/tracking';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { isOnline } from '../api/connection';
-import { describeFailure } from '../api/failure';
 import { pushService } from '../device/push';
 import {
+  holdReadMark,
   inbox,
-  markAlertRead,
-  markAlertsReadUpTo,
   newestAlert,
+  type ReadMark,
   reloadInbox,
 } from '../repositories/tracking';
-import { showToast } from '../stores/toast';
+import { queueOrTell } from '../stores/writeQueue';
 import { useMe } from './useMe';
 import { usePagedReading } from './usePagedReading';
 import { useReading } from './useReading';
@@ -25,18 +24,21 @@ function useNewestAlert() {
 
 export const useUnreadAlertCount = (): number | undefined => useNewestAlert().data?.unread;
 
+async function markAsRead(mark: ReadMark, count: number, name: string) {
+  if (await queueOrTell({ kind: 'readAlerts', name, ...mark })) {
+    holdReadMark(mark, count);
+  }
+}
+
 export function useAlertInbox() {
   const reading = usePagedReading(inbox);
   const [newest] = reading.items;
   return {
     reading,
-    /** Offline, the alert still opens, and stays unread. */
-    markRead: ({ id, read }: AlertEvent) => void (read || markAlertRead(id).catch(() => undefined)),
+    markRead: ({ id, firedAt, read, title }: AlertEvent) =>
+      void (read || markAsRead({ id, upTo: firedAt }, 1, title)),
     markAllRead: () =>
-      newest &&
-      markAlertsReadUpTo(newest.firedAt).catch((error: unknown) =>
-        showToast(describeFailure(error)),
-      ),
+      newest && markAsRead({ upTo: newest.firedAt }, reading.data?.unread ?? 0, newest.title),
   };
 }
 

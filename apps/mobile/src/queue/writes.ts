@@ -30,6 +30,7 @@ export const writeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('addRule'), id, name, rule, programId: z.string().optional() }),
   z.object({ kind: z.literal('editRule'), id, name, changes: tracking.ruleChangesSchema }),
   z.object({ kind: z.literal('deleteRule'), id, name }),
+  tracking.markInboxRead.body.extend({ kind: z.literal('readAlerts'), name }),
   z.object({ kind: z.literal('support'), id, subject: z.string(), body: z.string() }),
 ]);
 export type Write = z.infer<typeof writeSchema>;
@@ -54,6 +55,9 @@ export function sendWrite(call: CallApi, write: Write): Promise<unknown> {
   if (write.kind === 'unwatch') {
     const { entityType, entityId } = write;
     return call(tracking.stopWatching, { params: { entityType, entityId } });
+  }
+  if (write.kind === 'readAlerts') {
+    return call(tracking.markInboxRead, { body: { upTo: write.upTo, id: write.id } });
   }
   const params = { id: write.id };
   switch (write.kind) {

@@ -76,6 +76,8 @@ export function holdSentWrite(entry: QueuedWrite, author: Member): Promise<void>
     case 'editNote':
     case 'deleteNote':
       return holdIn(notesOn(write.entityId));
+    case 'readAlerts':
+      return reloadInbox();
     case 'support':
       return holdIn(supportMessages);
     default:
@@ -86,14 +88,19 @@ export function holdSentWrite(entry: QueuedWrite, author: Member): Promise<void>
 export const inbox = readOf(tracking.listAlertEvents);
 export const newestAlert = readOf(tracking.listAlertEvents, { query: { limit: 1 } });
 
-export async function markAlertRead(id: string): Promise<void> {
-  await callApi(tracking.markAlertEvent, { params: { id }, body: { read: true } });
-  await reloadInbox();
-}
+export type ReadMark = z.infer<typeof tracking.markInboxRead.body>;
 
-export async function markAlertsReadUpTo(upTo: string): Promise<void> {
-  await callApi(tracking.markInboxRead, { body: { upTo } });
-  await reloadInbox();
+/** Shows `count` alerts as read in the held inbox and on the bell, whatever the connection. */
+export function holdReadMark({ upTo, id }: ReadMark, count: number): void {
+  const covers = (alert: tracking.AlertEvent) =>
+    alert.firedAt <= upTo && alert.id === (id ?? alert.id);
+  for (const read of [inbox, newestAlert]) {
+    amendReading(read, page => ({
+      ...page,
+      items: page.items.map(alert => (covers(alert) ? { ...alert, read: true } : alert)),
+      unread: Math.max(0, page.unread - count),
+    }));
+  }
 }
 
 export const reloadInbox = () => reloadReadings(tracking.listAlertEvents, getHome);

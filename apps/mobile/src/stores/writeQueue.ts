@@ -13,8 +13,11 @@ import { showToast } from './toast';
 
 export const useQueuedWrites = create<{ entries: QueuedWrite[] }>(() => ({ entries: [] }));
 
-/** Refused writes count too: their text exists nowhere else. */
-export const useUnsentWriteCount = (): number => useQueuedWrites(({ entries }) => entries.length);
+/** What signing out would lose. Refused writes count too: their text exists nowhere else. */
+export const useUnsentWriteCount = (): number =>
+  useQueuedWrites(
+    ({ entries }) => entries.filter(({ write }) => write.kind !== 'readAlerts').length,
+  );
 
 let queue: WriteQueue | undefined;
 const shelfOf = (memberId: string) => new WriteShelf(AsyncStorage, memberId);

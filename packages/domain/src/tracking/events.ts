@@ -42,5 +42,6 @@ export const markInboxRead = defineEndpoint({
   method: 'POST',
   path: '/alert-events/read',
   summary: 'Mark as read every alert fired up to a moment, such as that of the newest one seen',
-  body: z.object({ upTo: storableInstant }),
+  /** With `id`, that alert alone. One that has fired again since `upTo` stays unread. */
+  body: z.object({ upTo: storableInstant, id: idSchema.optional() }),
 });

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { renderApp, standIn } from '../../../testing';
 import { localPushService } from '../../device/push';
 import { syncPush } from '../../stores/push';
+import { flushWrites } from '../../stores/writeQueue';
 import { PushSettingsRow } from './components/PushSettingsRow';
 
 const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
@@ -78,4 +79,33 @@ test('with permission denied, Settings says how to allow it, and no token is kep
     [],
     1,
   ]);
+});
+
+test('an alert read offline stays read, and the server is told on reconnecting', async () => {
+  const id = crypto.randomUUID();
+  const firedAt = new Date().toISOString();
+  const alert = {
+    ...{ id, ruleId: id, memberId: id, entityId: id, entityType: 'work', read: false, firedAt },
+    title: '',
+    name: { pt: 'UBS Centro', en: 'UBS Centro' },
+    fact: { kind: 'below', pct: 40, threshold: 50 },
+  };
+  standIn.serve(api.listAlertEvents, () => ({
+    items: [alert],
+    nextCursor: null,
+    unread: alert.read ? 0 : 1,
+  }));
+  standIn.serve(api.markInboxRead, () => void (alert.read = true));
+  await renderApp({ path: 'alerts' });
+  await screen.findByText('Novo');
+  standIn.goOffline();
+  await press('button', /UBS Centro/);
+  await press('button', 'Voltar');
+  await screen.findByText('UBS Centro');
+  expect(screen.queryByText(/^Novo$|^Marcar/)).toBeNull();
+
+  standIn.recover();
+  await act(async () => flushWrites());
+  await waitFor(() => expect(alert.read).toBe(true));
+  expect(bodiesOf(api.markInboxRead).at(-1)).toEqual({ id, upTo: firedAt });
 });

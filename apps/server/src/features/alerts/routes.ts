@@ -52,6 +52,7 @@ export const alertsRoutes = [
       .set({ read: true })
       .where('read', '=', false)
       .where('firedAt', '<=', body.upTo)
+      .$if(body.id !== undefined, update => update.where('id', '=', body.id ?? null))
       .execute();
   }),
 ];

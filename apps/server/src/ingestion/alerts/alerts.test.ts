@@ -183,6 +183,15 @@ describe('money that arrives', () => {
     await here.pay({ programId: 'c' });
     await here.member.post('/alert-events/read', { upTo: '2027-01-06T15:00:00.000Z' });
     expect((await here.member.get('/alert-events')).body.unread).toBe(1);
+    await here.pay({ programId: 'd' });
+    const [{ id, firedAt }] = (await here.member.get('/alert-events')).body.items;
+    const unreadAfter = async (upTo: string) => {
+      await here.member.post('/alert-events/read', { id, upTo });
+      return (await here.member.get('/alert-events')).body.unread;
+    };
+    expect([await unreadAfter('2027-01-06T15:00:00.000Z'), await unreadAfter(firedAt)]).toEqual([
+      2, 1,
+    ]);
     onDay('2028-01-08');
     await pruneAlerts(app.services);
     expect([await here.titles(), await pushCount()]).toEqual([[], 0]);
