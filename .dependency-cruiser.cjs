@@ -47,8 +47,6 @@ module.exports = {
       { path: '^apps/mobile/src/screens/' },
       {
         path: '^apps/mobile/src/repositories/',
-        // One-off account commands hold no state, so their forms run them through `useAttempt`.
-        pathNot: '/(account|members)\\.ts$',
         dependencyTypesNot: ['type-only'],
       },
     ),

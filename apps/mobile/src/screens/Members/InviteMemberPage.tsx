@@ -1,11 +1,10 @@
-import { type Invitation, inviteMember, roleSchema } from '@monitor-fiscal/domain/accounts';
-import { useState } from 'react';
+import { inviteMember, roleSchema } from '@monitor-fiscal/domain/accounts';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, FilterChips, InfoCard, Page } from '../../components';
 import { FieldFrame, FormField, FormPage, useCheckedForm } from '../../components/forms';
+import { useInvitation } from '../../hooks/useMembers';
 import { goBack } from '../../navigation/open';
-import { memberRepository } from '../../repositories/members';
 import { onRefusal } from '../Settings/onRefusal';
 import { styles } from '../Settings/Settings.styles';
 import { EMAIL_INPUT } from '../SignIn/fields';
@@ -18,7 +17,7 @@ export function InviteMemberPage() {
     control: form.control,
     name: 'role',
   }).field;
-  const [invitation, setInvitation] = useState<Invitation>();
+  const { invitation, invite } = useInvitation();
 
   if (invitation) {
     return (
@@ -42,9 +41,8 @@ export function InviteMemberPage() {
       form={form}
       saveLabel={t('members.send')}
       onSave={values =>
-        memberRepository
-          .invite(values)
-          .then(setInvitation, onRefusal('conflict', showAlreadyMember))
+        invite(values)
+          .catch(onRefusal('conflict', showAlreadyMember))
           .then(() => false)
       }
     >

@@ -2,7 +2,7 @@ import { changePassword, MIN_PASSWORD_LENGTH } from '@monitor-fiscal/domain/acco
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
 import { FormField, FormPage, useCheckedForm } from '../../components/forms';
-import { accountRepository } from '../../repositories/account';
+import { useAccountChanges } from '../../hooks/useAccount';
 import { showToast } from '../../stores/toast';
 import { CURRENT_PASSWORD_INPUT, NEW_PASSWORD_INPUT } from '../SignIn/fields';
 import { onRefusal } from './onRefusal';
@@ -10,6 +10,7 @@ import { onRefusal } from './onRefusal';
 export function ChangePasswordPage() {
   const { t } = useTranslation(['settings', 'accounts', 'common']);
   const form = useCheckedForm(changePassword.body, { currentPassword: '', password: '' });
+  const account = useAccountChanges();
   const showWrongPassword = () =>
     form.setError('currentPassword', { message: t('common:failure.wrong_password') });
   return (
@@ -17,7 +18,7 @@ export function ChangePasswordPage() {
       title={t('password.title')}
       form={form}
       onSave={values =>
-        accountRepository
+        account
           .changePassword(values)
           .then(
             () => showToast(t('password.changed')),

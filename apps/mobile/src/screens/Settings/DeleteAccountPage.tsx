@@ -3,21 +3,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, InfoCard, Notice } from '../../components';
 import { FormField, FormPage, useCheckedForm } from '../../components/forms';
+import { useAccountChanges } from '../../hooks/useAccount';
 import { openRoute } from '../../navigation/open';
-import { accountRepository } from '../../repositories/account';
-import { forgetSession } from '../../session/lifecycle';
 import { CURRENT_PASSWORD_INPUT } from '../SignIn/fields';
 import { onRefusal } from './onRefusal';
 
 export function DeleteAccountPage() {
   const { t } = useTranslation(['settings', 'common']);
   const form = useCheckedForm(deleteAccount.body, { password: '' });
+  const account = useAccountChanges();
   const [lastAdmin, setLastAdmin] = useState(false);
 
   const erase = ({ password }: { password: string }) =>
-    accountRepository
+    account
       .erase(password)
-      .then(() => forgetSession('account_deleted', 'erase'))
       .catch(
         onRefusal('wrong_password', () =>
           form.setError('password', { message: t('common:failure.wrong_password') }),

@@ -1,15 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeFailure } from '../../api/failure';
 import { AppText, FilterChips, MenuRow, MenuSection, Page, SwitchRow } from '../../components';
 import { hasBiometrics } from '../../device/keychain';
-import { shareFile } from '../../device/share';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useOwnDataExport } from '../../hooks/useAccount';
 import { useFormats } from '../../hooks/useFormats';
 import { useMe } from '../../hooks/useMe';
 import { openRoute } from '../../navigation/open';
-import { accountRepository } from '../../repositories/account';
 import { chooseLock } from '../../session/lock';
 import { checkStandingQuietly } from '../../session/standing';
 import { chooseLanguage } from '../../stores/language';
@@ -32,19 +29,11 @@ export function SettingsPage() {
   const { language } = useFormats();
   const lockEnabled = useSession(state => state.lockEnabled);
   const [canLock, setCanLock] = useState(false);
-  const exporting = useAttempt();
+  const exporting = useOwnDataExport();
   useEffect(() => {
     checkStandingQuietly();
     void hasBiometrics().then(setCanLock);
   }, []);
-
-  const exportData = () =>
-    exporting.run(() =>
-      accountRepository
-        .exportData()
-        .then(shareFile)
-        .catch((error: unknown) => showToast(describeFailure(error))),
-    );
 
   return (
     <Page title={t('title')}>
@@ -95,7 +84,7 @@ export function SettingsPage() {
           icon="tray-arrow-down"
           title={t('export')}
           caption={exporting.busy ? t('exporting') : undefined}
-          onPress={exportData}
+          onPress={exporting.start}
         />
         <MenuRow
           icon="account-remove-outline"

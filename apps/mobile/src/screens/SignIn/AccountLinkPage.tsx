@@ -1,11 +1,9 @@
-import type { ReplyOf } from '@monitor-fiscal/domain';
-import { type AccountLink, appLinkTo, type previewLink } from '@monitor-fiscal/domain/accounts';
-import { useCallback, useEffect, useState } from 'react';
+import { type AccountLink, appLinkTo } from '@monitor-fiscal/domain/accounts';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { failureCodeOf } from '../../api/failure';
 import { ActionButton, LoadFailure, NothingHere, Skeleton } from '../../components';
-import { accountRepository } from '../../repositories/account';
+import { useLinkPreview } from '../../hooks/useAccount';
 import { closeAccountLink } from '../../session/links';
 import { EntryPage } from './components/EntryPage';
 import { NewPasswordForm } from './components/NewPasswordForm';
@@ -15,18 +13,7 @@ const LINK_IS_DEAD = ['invalid_token', 'invalid_request'];
 export function AccountLinkPage({ link }: { link: AccountLink }) {
   const { t } = useTranslation('accounts');
   const { purpose, token } = link;
-  const [{ preview, error }, setOutcome] = useState<{
-    preview?: ReplyOf<typeof previewLink>;
-    error?: unknown;
-  }>({});
-  const load = useCallback(() => {
-    setOutcome({});
-    accountRepository.preview(token).then(
-      found => setOutcome({ preview: found }),
-      (failure: unknown) => setOutcome({ error: failure }),
-    );
-  }, [token]);
-  useEffect(load, [load]);
+  const { preview, error, retry } = useLinkPreview(token);
   const dead = LINK_IS_DEAD.includes(failureCodeOf(error) ?? '');
 
   return (
@@ -64,7 +51,7 @@ export function AccountLinkPage({ link }: { link: AccountLink }) {
         (error === undefined ? (
           <Skeleton cards={1} />
         ) : (
-          <LoadFailure error={error} onRetry={load} />
+          <LoadFailure error={error} onRetry={retry} />
         ))}
     </EntryPage>
   );

@@ -1,11 +1,9 @@
 import { forgotPassword, LINK_HOURS } from '@monitor-fiscal/domain/accounts';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, AppText, Notice } from '../../components';
 import { FormField, useCheckedForm } from '../../components/forms';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useResetRequest } from '../../hooks/useAccount';
 import { goBack, openRoute } from '../../navigation/open';
-import { accountRepository } from '../../repositories/account';
 import { useSession } from '../../stores/session';
 import { EntryPage } from './components/EntryPage';
 import { SubmitButton } from './components/SubmitButton';
@@ -14,12 +12,8 @@ import { EMAIL_INPUT } from './fields';
 export function ForgotPasswordPage() {
   const { t } = useTranslation('accounts');
   const form = useCheckedForm(forgotPassword.body, { email: useSession.getState().lastEmail });
-  const attempt = useAttempt();
-  const [sentTo, setSentTo] = useState<string>();
-  const submit = () =>
-    void form.handleSubmit(({ email }) =>
-      attempt.run(() => accountRepository.askForReset(email).then(() => setSentTo(email))),
-    )();
+  const { attempt, sentTo, send, startOver } = useResetRequest();
+  const submit = () => void form.handleSubmit(({ email }) => send(email))();
 
   return (
     <EntryPage
@@ -54,11 +48,7 @@ export function ForgotPasswordPage() {
           <AppText variant="small" tone="muted">
             {t('forgot.notArrived')}
           </AppText>
-          <ActionButton
-            kind="outlined"
-            label={t('forgot.again')}
-            onPress={() => setSentTo(undefined)}
-          />
+          <ActionButton kind="outlined" label={t('forgot.again')} onPress={startOver} />
         </>
       )}
     </EntryPage>

@@ -2,13 +2,12 @@ import { signIn } from '@monitor-fiscal/domain/accounts';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, AppText } from '../../components';
-import { FormField, useCheckedForm } from '../../components/forms';
+import { useCheckedForm } from '../../components/forms';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useMe } from '../../hooks/useMe';
 import { leaveLock, unlockWithBiometrics, unlockWithPassword } from '../../session/lock';
 import { EntryPage } from './components/EntryPage';
-import { SubmitButton } from './components/SubmitButton';
-import { CURRENT_PASSWORD_INPUT } from './fields';
+import { PasswordEntry } from './components/PasswordEntry';
 
 const passwordSchema = signIn.body.pick({ password: true });
 
@@ -18,10 +17,6 @@ export function LockPage() {
   const [refused, setRefused] = useState(false);
   const form = useCheckedForm(passwordSchema, { password: '' });
   const attempt = useAttempt();
-  const submit = () =>
-    void form.handleSubmit(({ password }) =>
-      attempt.run(() => unlockWithPassword(email, password)),
-    )();
   const scan = useCallback(
     () => void unlockWithBiometrics().then(unlocked => setRefused(!unlocked)),
     [],
@@ -46,15 +41,11 @@ export function LockPage() {
           <AppText variant="small" tone="muted" centered>
             {t('lock.orPassword')}
           </AppText>
-          <FormField
+          <PasswordEntry
             form={form}
-            name="password"
-            label={t('password')}
-            {...CURRENT_PASSWORD_INPUT}
-            enterKeyHint="go"
-            onSubmitEditing={submit}
+            attempt={attempt}
+            onEnter={({ password }) => unlockWithPassword(email, password)}
           />
-          <SubmitButton label={t('signIn')} attempt={attempt} onPress={submit} />
         </>
       )}
     </EntryPage>

@@ -7,8 +7,8 @@ import { openRoute } from '../../navigation/open';
 import { signInWith } from '../../session/lifecycle';
 import { useSession } from '../../stores/session';
 import { EntryPage } from './components/EntryPage';
-import { SubmitButton } from './components/SubmitButton';
-import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from './fields';
+import { PasswordEntry } from './components/PasswordEntry';
+import { EMAIL_INPUT } from './fields';
 
 export function SignInPage() {
   const { t } = useTranslation('accounts');
@@ -18,7 +18,6 @@ export function SignInPage() {
     password: '',
   });
   const attempt = useAttempt();
-  const submit = () => void form.handleSubmit(values => attempt.run(() => signInWith(values)))();
 
   function forgot() {
     useSession.setState({ lastEmail: form.getValues('email') });
@@ -55,15 +54,7 @@ export function SignInPage() {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormField
-        form={form}
-        name="password"
-        label={t('password')}
-        {...CURRENT_PASSWORD_INPUT}
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
-      <SubmitButton label={t('signIn')} attempt={attempt} onPress={submit} />
+      <PasswordEntry form={form} attempt={attempt} onEnter={signInWith} />
       <ActionButton kind="text" label={t('forgot.title')} onPress={forgot} />
     </EntryPage>
   );

@@ -1,16 +1,11 @@
-import {
-  type Invitation,
-  type ListedMember,
-  RETENTION_DAYS,
-} from '@monitor-fiscal/domain/accounts';
+import { type ListedMember, RETENTION_DAYS } from '@monitor-fiscal/domain/accounts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure, failureCodeOf } from '../../../api/failure';
 import { ActionButton, AppText, DialogFrame, Notice } from '../../../components';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useMe } from '../../../hooks/useMe';
-import { memberRepository } from '../../../repositories/members';
-import { checkStandingQuietly } from '../../../session/standing';
+import { useInvitation, useMemberChanges } from '../../../hooks/useMembers';
 import { showToast } from '../../../stores/toast';
 import { InviteLink } from './InviteLink';
 
@@ -26,21 +21,22 @@ export function MemberDialog({ member, onClose }: Props) {
   const isMe = useMe().member.id === id;
   const attempt = useAttempt();
   const [confirming, setConfirming] = useState<'remove' | 'revoke' | 'stepDown'>();
-  const [invitation, setInvitation] = useState<Invitation>();
+  const { invitation, resend } = useInvitation();
+  const changes = useMemberChanges(id);
   const otherRole = role === 'admin' ? 'member' : 'admin';
 
   const finish = (write: () => Promise<unknown>, message: string) => () =>
     attempt.run(async () => {
-      await write().finally(checkStandingQuietly);
+      await write();
       showToast(message);
       onClose();
     });
   const switchRole = finish(
-    () => memberRepository.setRole(id, otherRole),
+    () => changes.setRole(otherRole),
     t(`members.now.${otherRole}`, { email }),
   );
   const remove = finish(
-    () => memberRepository.remove(id),
+    changes.remove,
     t(status === 'invited' ? 'members.revoke.done' : 'members.remove.done', { email }),
   );
   const removal = status === 'invited' ? 'revoke' : 'remove';
@@ -88,7 +84,7 @@ export function MemberDialog({ member, onClose }: Props) {
           icon="email-sync-outline"
           label={t('members.resend')}
           disabled={attempt.busy}
-          onPress={() => attempt.run(() => memberRepository.resend(id).then(setInvitation))}
+          onPress={() => attempt.run(() => resend(id))}
         />
       )}
       <ActionButton
