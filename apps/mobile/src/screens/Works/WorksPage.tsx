@@ -14,9 +14,11 @@ import type { RouteProps } from '../../navigation/routes';
 import type { WorkFilter } from '../../repositories/works';
 import { capitalised } from '../../utils/formats';
 import { WorkRow } from './components/WorkRow';
+import { useStatusName } from './progress';
 
 export function WorksPage({ params }: RouteProps<'Works'>) {
   const { t } = useTranslation('works');
+  const statusName = useStatusName();
   const [filter, setFilter] = useState<WorkFilter>({
     status: workStatusSchema.safeParse(params?.status).data,
   });
@@ -41,7 +43,7 @@ export function WorksPage({ params }: RouteProps<'Works'>) {
             label={t('statusFilter')}
             options={[
               all,
-              ...WORK_STATUSES.map(value => ({ value, label: capitalised(t(`status.${value}`)) })),
+              ...WORK_STATUSES.map(value => ({ value, label: capitalised(statusName(value)) })),
             ]}
             value={filter.status}
             onChange={status => setFilter({ ...filter, status })}

@@ -1,17 +1,19 @@
 import { formatBrl } from '@monitor-fiscal/domain';
 import { isPartialYear } from '@monitor-fiscal/domain/indicators';
-import { STATUS_WORDS, type Target } from '@monitor-fiscal/domain/tracking';
+import type { Target } from '@monitor-fiscal/domain/tracking';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Money, StatusChip } from '../../../components';
 import { useFormats } from '../../../hooks/useFormats';
-import { capitalised } from '../../../utils/formats';
+import { WorkStatusChip } from '../../Works/components/WorkProgress';
+import { useProgressText } from '../../Works/progress';
 import { styles } from '../Watchlist.styles';
 
 /** A watched record's figure as it stands now, with what it means. */
 export function TargetFigure({ target }: { target: Target }) {
   const { t } = useTranslation(['watchlist', 'common']);
-  const { day, percent, language } = useFormats();
+  const { day, percent } = useFormats();
+  const progressText = useProgressText();
   const strong = (text: string) => <AppText variant="smallStrong">{text}</AppText>;
   const remark = (text: string) => (
     <AppText variant="caption" tone="muted" style={styles.remark}>
@@ -31,15 +33,11 @@ export function TargetFigure({ target }: { target: Target }) {
         };
       }
       case 'work': {
-        const { pctComplete, status } = target;
-        const worrying = status === 'delayed' || status === 'paralyzed';
-        const label = capitalised(STATUS_WORDS[status][language]);
+        const { pctComplete } = target;
         return {
           figure:
-            pctComplete === null
-              ? remark(t('noProgress'))
-              : strong(percent(pctComplete, pctComplete % 1 ? 1 : 0)),
-          note: !target.withdrawn && <StatusChip label={label} tone={worrying ? 'bad' : 'muted'} />,
+            pctComplete === null ? remark(t('noProgress')) : strong(progressText(pctComplete)),
+          note: !target.withdrawn && <WorkStatusChip work={target} />,
         };
       }
       case 'indicator': {

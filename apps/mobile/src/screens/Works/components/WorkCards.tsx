@@ -6,7 +6,7 @@ import { TrendChart } from '../../../components/charts';
 import { useFormats } from '../../../hooks/useFormats';
 import { useToday } from '../../../hooks/useToday';
 import { capitalised } from '../../../utils/formats';
-import { STATUS_TONES, useProgressText } from '../progress';
+import { STATUS_TONES, useProgressText, useStatusName } from '../progress';
 import { schedulePoints } from '../schedule';
 
 export function ScheduleCard({ work }: { work: WorkDetail }) {
@@ -71,13 +71,14 @@ export function StatusHistoryCard({ history }: { history: WorkStatusEvent[] }) {
   const { t } = useTranslation('works');
   const { day } = useFormats();
   const progressText = useProgressText();
+  const statusName = useStatusName();
   return (
     <MenuSection label={t('history')} footnote={t('historyHint')}>
       {[...history].reverse().map(({ id, date, pct, status }) => (
         <ListRow
           key={id}
           dot={STATUS_TONES[status]}
-          title={capitalised(t(`status.${status}`))}
+          title={capitalised(statusName(status))}
           caption={day(date)}
           trailing={progressText(pct)}
         />
