@@ -23,6 +23,14 @@ export const scenes: Scene[] = [
     path: 'amendments',
     reach: via('Especial', 'Iluminação pública', 'Valor previsto'),
   },
+  {
+    name: 'works-empty',
+    path: 'works',
+    async reach(page) {
+      await page.getByRole('tab', { name: 'Caixa' }).click();
+      await via('Cancelada', 'Nenhuma obra')(page);
+    },
+  },
   { name: 'works-list', path: 'works', reach: via('Todas', 'UBS Jardim das Flores') },
   {
     name: 'works-delayed',

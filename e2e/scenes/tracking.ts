@@ -154,6 +154,15 @@ export const scenes: Scene[] = [
   },
   { name: 'tracking-note', path: notePath, reach: shows('0 de 2.000') },
   {
+    name: 'tracking-note-discard',
+    path: notePath,
+    async reach(page) {
+      await page.getByRole('textbox').fill('Ligar');
+      await press(page, 'button', 'Voltar');
+      await shows('Descartar')(page);
+    },
+  },
+  {
     name: 'tracking-note-refused',
     path: notePath,
     async reach(page) {

@@ -34,7 +34,7 @@ export const scenes: Scene[] = [
   {
     name: 'transfers-shares',
     path,
-    reach: page => openSheet(page, /Ver os \d+ programas/, 'Abrir um programa'),
+    reach: page => openSheet(page, 'Por programa', 'Abrir um programa'),
   },
   {
     name: 'transfers-month',
@@ -45,6 +45,35 @@ export const scenes: Scene[] = [
     name: 'transfers-education-list',
     path: 'transfers?fund=education',
     reach: page => scrollTo(page, 'Fora do total'),
+  },
+  {
+    name: 'transfers-apart',
+    path: 'transfers?fund=education',
+    reach: page => openSheet(page, 'Fora do total', 'Não é dinheiro federal'),
+  },
+  {
+    name: 'transfers-flags',
+    path,
+    reach: page => tap(page, /pedem? atenção/).then(() => scrollTo(page, /veio menor/)),
+  },
+  {
+    name: 'transfers-program-short',
+    async reach(page) {
+      await tap(page, /veio menor/);
+      await shows(page, /Comparamos com/);
+    },
+  },
+  {
+    name: 'transfers-stale',
+    path,
+    prepare: page =>
+      page.route('**/sources', async route => {
+        const json = await (await route.fetch()).json();
+        const lastSuccessAt = new Date(Date.now() - 49 * 3_600_000).toISOString();
+        json.items = json.items.map(sync => ({ ...sync, state: 'stale', lastSuccessAt }));
+        await route.fulfill({ json });
+      }),
+    reach: page => shows(page, /Fundo Nacional de Saúde.*às/),
   },
   { name: 'transfers-filter', path, reach: page => openSheet(page, 'Filtrar', 'Valor mínimo') },
   { name: 'transfers-pass-on', path, reach: page => openSheet(page, 'Compartilhar', 'Planilha') },

@@ -25,6 +25,6 @@ export const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   chipTarget: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
   chip: { paddingHorizontal: 12, paddingVertical: 6, borderRadius: 18 },
-  stepper: { flexDirection: 'row', alignItems: 'center' },
+  stepper: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.sm },
   period: { flex: 1 },
 });

@@ -58,7 +58,9 @@ export function ListPage<Data, Item>(props: Props<Data, Item>) {
         data={items}
         keyExtractor={keyOf}
         renderItem={drawRow}
-        initialNumToRender={12}
+        initialNumToRender={8}
+        // Three screens each way. The default of ten keeps over 200 rows mounted.
+        windowSize={7}
         onEndReachedThreshold={1}
         onEndReached={loadsByItself ? loadMore : undefined}
         ListHeaderComponent={

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { type FrameProps, PageFrame, PageTop, useScrolling } from './PageFrame';
 import { styles } from './PageFrame.styles';
@@ -6,14 +6,15 @@ import { styles } from './PageFrame.styles';
 interface Props<Data> extends FrameProps<Data> {
   /** A function is called once the reading has data. */
   children: ReactNode | ((data: Data) => ReactNode);
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
 }
 
 /** One scrolling column of cards. */
-export function Page<Data>({ children, ...frame }: Props<Data>) {
+export function Page<Data>({ children, scrollRef, ...frame }: Props<Data>) {
   const data = frame.reading?.data;
   return (
     <PageFrame {...frame}>
-      <ScrollView {...useScrolling(frame)}>
+      <ScrollView ref={scrollRef} {...useScrolling(frame)}>
         <View style={styles.stack}>
           <PageTop {...frame} />
           {typeof children === 'function' ? data !== undefined && children(data) : children}

@@ -21,9 +21,12 @@ export const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: space.xs,
   },
-  // Below this width the amount drops under the words instead of squeezing them.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText ? '100%' : 104, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  // Below this width the amount drops under the title instead of squeezing it.
+  besideTrailing: { flexBasis: hasLargeText ? '100%' : 104 },
+  caption: { marginTop: -6 },
   heading: { ...spread, paddingHorizontal: space.xs },
-  fact: { ...spread, paddingVertical: space.xs },
+  // With a card's gap, rows are 44 points apart, so the targets of two terms never overlap.
+  fact: { ...spread, paddingVertical: space.sm },
   shrinks: { flexShrink: 1 },
 });

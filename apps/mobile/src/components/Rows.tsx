@@ -26,19 +26,22 @@ export function ListRow({ title, caption, dot, trailing, children, onPress }: Li
       {dot && <View style={[styles.dot, { backgroundColor: tones[dot].fill }]} />}
       <View style={styles.body}>
         <View style={styles.line}>
-          <View style={styles.words}>
-            <AppText variant="smallStrong">{title}</AppText>
-            {caption !== undefined && (
-              <AppText variant="caption" tone="muted">
-                {caption}
-              </AppText>
-            )}
-          </View>
+          <AppText
+            variant="smallStrong"
+            style={[styles.words, Boolean(trailing) && styles.besideTrailing]}
+          >
+            {title}
+          </AppText>
           <TextOrNode variant="smallStrong">{trailing}</TextOrNode>
+          {onPress && !trailing && <Icon name="chevron-right" size={20} />}
         </View>
+        {caption !== undefined && (
+          <AppText variant="caption" tone="muted" style={styles.caption}>
+            {caption}
+          </AppText>
+        )}
         {children}
       </View>
-      {onPress && !trailing && <Icon name="chevron-right" size={20} />}
     </>
   );
   return onPress ? (

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextVariant } from '../theme';
 import { AppText } from './AppText';
 import { ActionButton } from './Buttons';
 import { DialogFrame } from './DialogFrame';
@@ -11,13 +10,14 @@ import { styles } from './TermHint.styles';
 interface Props {
   term: string;
   explanation: string;
-  variant?: TextVariant;
+  /** On a line of its own, where the bare term would be a riddle. */
+  asQuestion?: boolean;
   /** Only the question mark, for a card's `aside`. */
   iconOnly?: boolean;
 }
 
 /** A term of art that explains itself when tapped. */
-export function TermHint({ term, explanation, variant = 'small', iconOnly }: Props) {
+export function TermHint({ term, explanation, asQuestion, iconOnly }: Props) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
@@ -29,8 +29,12 @@ export function TermHint({ term, explanation, variant = 'small', iconOnly }: Pro
         style={[styles.term, iconOnly && styles.iconOnly]}
       >
         {!iconOnly && (
-          <AppText variant={variant} tone="muted" style={styles.words}>
-            {term}
+          <AppText
+            variant={asQuestion ? 'caption' : 'small'}
+            tone={asQuestion ? 'primary' : 'muted'}
+            style={styles.words}
+          >
+            {asQuestion ? t('whatIs', { term }) : term}
           </AppText>
         )}
         <Icon name="help-circle-outline" size={18} tone="primary" />

@@ -50,7 +50,6 @@ export const common = defineWording({
     form: {
       required: 'Preencha este campo',
       invalid: 'Confira este campo',
-      notSent: 'Corrija o que está em vermelho',
       email: 'Digite um e-mail válido, como nome@prefeitura.gov.br',
       tooShort: 'Use pelo menos {{limit}} caracteres',
       tooLong: 'Use no máximo {{limit}} caracteres',
@@ -116,7 +115,6 @@ export const common = defineWording({
     form: {
       required: 'Fill in this field',
       invalid: 'Check this field',
-      notSent: 'Correct what is marked in red',
       email: 'Enter a valid e-mail, such as name@prefeitura.gov.br',
       tooShort: 'Use at least {{limit}} characters',
       tooLong: 'Use at most {{limit}} characters',

@@ -5,8 +5,8 @@ export const gate = defineWording({
     reminder: 'A assinatura vence em {{ends}}. Toque para pedir a renovação.',
     graceTitle_one: 'Assinatura vencida: hoje é o último dia de acesso',
     graceTitle_other: 'Assinatura vencida: restam {{count}} dias',
-    graceAdmin: 'Sem renovação, a equipe tem acesso só até {{lastDay}}.',
-    graceMember: 'O acesso vai até {{lastDay}}. Fale com um administrador da sua organização.',
+    graceAdmin: 'Acesso até {{lastDay}}. Pedir renovação',
+    graceMember: 'Acesso até {{lastDay}}. Fale com um administrador.',
     requestRenewal: 'Pedir renovação',
     renewalSubject: 'Renovação da assinatura',
     renewalBody:
@@ -38,8 +38,8 @@ export const gate = defineWording({
     reminder: 'The subscription ends on {{ends}}. Tap to request a renewal.',
     graceTitle_one: 'Subscription expired: today is the last day of access',
     graceTitle_other: 'Subscription expired: {{count}} days left',
-    graceAdmin: 'Unless it is renewed, your team has access only through {{lastDay}}.',
-    graceMember: 'Access lasts through {{lastDay}}. Talk to an administrator of your organization.',
+    graceAdmin: 'Access through {{lastDay}}. Request renewal',
+    graceMember: 'Access through {{lastDay}}. Talk to an administrator.',
     requestRenewal: 'Request renewal',
     renewalSubject: 'Subscription renewal',
     renewalBody:

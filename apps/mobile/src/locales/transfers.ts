@@ -50,16 +50,17 @@ export const transfers = defineWording({
       message: 'Ainda não lemos, e por isso não somamos: {{missing}}.',
     },
     flag: {
+      folded_one: '{{count}} parcela pede atenção',
+      folded_other: '{{count}} parcelas pedem atenção',
       late: 'Parcela {{number}} de {{year}} ainda não veio',
       short: 'Parcela {{number}} de {{year}} veio menor',
-      lateFigures: 'Costuma vir até {{day}}, com {{usual}}.',
+      lateFigures: 'Era esperada até {{day}}; o comum é {{usual}}.',
       shortFigures: 'Veio {{received}}; o comum é {{usual}}.',
       basis:
         'Comparamos com as {{total}} parcelas anteriores. É só uma observação: pode haver um motivo regular.',
     },
     shares: {
       label: 'Por programa',
-      all: 'Ver os {{total}} programas',
       choose: 'Abrir um programa',
     },
     apart: {
@@ -164,16 +165,17 @@ export const transfers = defineWording({
       message: 'Not read yet, and so not counted: {{missing}}.',
     },
     flag: {
+      folded_one: '{{count}} instalment needs attention',
+      folded_other: '{{count}} instalments need attention',
       late: 'Instalment {{number}} of {{year}} has not come',
       short: 'Instalment {{number}} of {{year}} came smaller',
-      lateFigures: 'It usually comes by {{day}}, with {{usual}}.',
+      lateFigures: 'It was expected by {{day}}; the usual is {{usual}}.',
       shortFigures: 'It was {{received}}; the usual is {{usual}}.',
       basis:
         'Compared with the {{total}} instalments before it. This is only an observation: there may be a proper reason.',
     },
     shares: {
       label: 'By program',
-      all: 'See all {{total}} programs',
       choose: 'Open a program',
     },
     apart: {

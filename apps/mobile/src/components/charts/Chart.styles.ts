@@ -4,7 +4,7 @@ import { PLOT_HEIGHT } from './series';
 
 export const styles = StyleSheet.create({
   chart: { gap: space.sm, alignSelf: 'stretch' },
-  canvas: { height: PLOT_HEIGHT + 26, marginTop: 12 },
+  canvas: { height: PLOT_HEIGHT + 22, marginTop: space.sm },
   drawing: { flex: 1, pointerEvents: 'none' },
   // Labels get more room than they need, to the left, so that none ever wraps.
   tick: {

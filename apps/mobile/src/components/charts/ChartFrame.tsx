@@ -16,6 +16,7 @@ export interface ChartProps {
   /** What the chart shows, for screen readers. */
   title: string;
   columns: readonly Column[];
+  /** When the page keeps the selection, it also brings the stepper and the hint. */
   selected?: number | null;
   onSelect?: (index: number) => void;
 }
@@ -74,10 +75,10 @@ export function ChartFrame(props: Props) {
   const labelled = labelsThatFit(centres, labelWidth);
 
   const names = columns.map(({ name, label }) => name ?? label);
-  const selected =
-    props.selected === undefined
-      ? names.findIndex((name, index) => `${index}:${name}` === tapped)
-      : (props.selected ?? -1);
+  const keepsSelection = props.selected === undefined;
+  const selected = keepsSelection
+    ? names.findIndex((name, index) => `${index}:${name}` === tapped)
+    : (props.selected ?? -1);
   const selectedName = names[selected];
   const select = (index: number) => {
     setTapped(`${index}:${names[index]}`);
@@ -153,7 +154,7 @@ export function ChartFrame(props: Props) {
           />
         )}
       </View>
-      {selectedName !== undefined && (
+      {keepsSelection && selectedName !== undefined && (
         <PeriodStepper
           label={selectedName}
           previousLabel={t('chart.previous')}
@@ -174,7 +175,7 @@ export function ChartFrame(props: Props) {
           />
         ))}
       </View>
-      {selectedName === undefined && (
+      {keepsSelection && selectedName === undefined && (
         <AppText variant="caption" tone="muted" centered>
           {t('chart.hint')}
         </AppText>

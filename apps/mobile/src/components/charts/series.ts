@@ -22,4 +22,4 @@ export interface Plot {
   heightOf: (value: number) => number;
 }
 
-export const PLOT_HEIGHT = 150;
+export const PLOT_HEIGHT = 112;

@@ -1,5 +1,7 @@
+import { daySchema } from '@monitor-fiscal/domain';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { useFormats } from '../../hooks/useFormats';
 import { IconAction } from '../Buttons';
 import { DayInput, type DayInputProps } from './DayInput';
 import { styles } from './Field.styles';
@@ -8,8 +10,11 @@ import { FieldFrame, type FieldWords } from './FieldFrame';
 /** An optional day, chosen with the platform's own picker. */
 export function DayField({ hint, error, ...input }: FieldWords & DayInputProps) {
   const { t } = useTranslation();
+  const { longDay } = useFormats();
+  // A browser orders day and month by its own language, which may not be the app's.
+  const day = Platform.OS === 'web' ? daySchema.safeParse(input.value).data : undefined;
   return (
-    <FieldFrame label={input.label} hint={hint} error={error}>
+    <FieldFrame label={input.label} hint={hint ?? (day && longDay(day))} error={error}>
       <View style={[styles.box, error !== undefined && styles.invalid]}>
         <DayInput {...input} />
         {input.value !== null && (

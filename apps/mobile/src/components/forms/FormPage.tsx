@@ -4,12 +4,12 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../api/failure';
 import { askToConfirm } from '../../stores/confirmation';
-import { AppText } from '../AppText';
 import { ActionButton } from '../Buttons';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
 import type { HeaderProps } from '../PageHeader';
 import type { CheckedForm } from './useCheckedForm';
+import { FaultContext, useFaultScrolling } from './useFaultInView';
 
 interface Props<Typed extends FieldValues, Checked> extends HeaderProps {
   form: CheckedForm<Typed, Checked>;
@@ -30,7 +30,8 @@ export function FormPage<Typed extends FieldValues, Checked>(props: Props<Typed,
   const navigation = useNavigation();
   const [failure, setFailure] = useState<string>();
   const [saved, setSaved] = useState(false);
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { isDirty, isSubmitting, submitCount } = form.formState;
+  const { scrollRef, showFault } = useFaultScrolling(submitCount);
 
   usePreventRemove(isDirty && !saved, ({ data }) => {
     void askToConfirm({
@@ -68,14 +69,9 @@ export function FormPage<Typed extends FieldValues, Checked>(props: Props<Typed,
   return (
     <Page
       {...header}
+      scrollRef={scrollRef}
       footer={
         <>
-          {/* The field at fault may be scrolled out of view. */}
-          {Object.keys(errors).length > 0 && (
-            <AppText variant="small" tone="bad" centered>
-              {t('form.notSent')}
-            </AppText>
-          )}
           {failure !== undefined && <Notice tone="bad">{failure}</Notice>}
           <ActionButton
             label={saveLabel ?? t('save')}
@@ -86,7 +82,9 @@ export function FormPage<Typed extends FieldValues, Checked>(props: Props<Typed,
         </>
       }
     >
-      {typeof children === 'function' ? children(save) : children}
+      <FaultContext value={showFault}>
+        {typeof children === 'function' ? children(save) : children}
+      </FaultContext>
     </Page>
   );
 }

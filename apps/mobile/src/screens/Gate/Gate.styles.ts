@@ -12,5 +12,4 @@ export const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: tones.warning.tint,
   },
-  bannerAction: { marginTop: space.sm, alignSelf: 'flex-start', backgroundColor: colors.surface },
 });

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  InfoCard,
+  MenuSection,
   NothingHere,
   Page,
   SegmentedSwitch,
@@ -39,11 +39,11 @@ export function IndicatorsPage() {
             <AppText variant="caption" tone="muted" centered>
               {t('hint')}
             </AppText>
-            <InfoCard flush>
+            <MenuSection>
               {shown.map(indicator => (
                 <IndicatorRow key={indicator.id} indicator={indicator} />
               ))}
-            </InfoCard>
+            </MenuSection>
             <SourceCredit sources={[...new Set(shown.map(each => each.sourceId))]} />
           </>
         );

@@ -96,9 +96,10 @@ export function ProgramPage({ params: { programId, ...params } }: RouteProps<'Tr
       {program => (
         <>
           <InfoCard>
-            <ProgramWords of={program} />
-            <BigFigure cents={program.paidCents} caption={t('program.paidIn', { year })} />
-            <ComparisonLine comparison={program.comparison} totalCents={program.paidCents} />
+            <ProgramWords of={program}>
+              <BigFigure cents={program.paidCents} caption={t('program.paidIn', { year })} />
+              <ComparisonLine comparison={program.comparison} totalCents={program.paidCents} />
+            </ProgramWords>
           </InfoCard>
           {flags.map(flag => (
             <FlagNotice key={flag.key} flag={flag} />

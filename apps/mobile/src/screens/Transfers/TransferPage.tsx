@@ -24,17 +24,18 @@ function AmountCard({ transfer }: { transfer: TransferDetail }) {
   const { date, period, grossCents, discountCents } = transfer;
   return (
     <InfoCard>
-      <ProgramWords of={transfer} />
-      <BigFigure
-        exact
-        cents={transfer.amountCents}
-        tone={transfer.withdrawn ? 'muted' : 'good'}
-        caption={
-          period
-            ? t('detail.ofPeriod', { days: tenDaysText(date, period, language) })
-            : t('detail.issued', { day: day(date) })
-        }
-      />
+      <ProgramWords of={transfer}>
+        <BigFigure
+          exact
+          cents={transfer.amountCents}
+          tone={transfer.withdrawn ? 'muted' : 'good'}
+          caption={
+            period
+              ? t('detail.ofPeriod', { days: tenDaysText(date, period, language) })
+              : t('detail.issued', { day: day(date) })
+          }
+        />
+      </ProgramWords>
       {grossCents !== null && (
         <View>
           <FactRow label={t('fact.gross')} value={<Money cents={grossCents} />} />

@@ -11,6 +11,7 @@ import {
 } from '@monitor-fiscal/domain/transfers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ListPage, Notice, SourceCredit } from '../../components';
 import { useFormats } from '../../hooks/useFormats';
@@ -18,17 +19,18 @@ import { useToday } from '../../hooks/useToday';
 import { useInstalmentFlags, useTransferList, useTransfersSummary } from '../../hooks/useTransfers';
 import type { RouteProps } from '../../navigation/routes';
 import { createTransferViewStore, filterOf, isNarrowed } from '../../stores/transferView';
-import { ApartCard } from './components/ApartCard';
+import { ApartSheet } from './components/ApartSheet';
 import { FilterSheet } from './components/FilterSheet';
-import { FlagNotice } from './components/FlagNotice';
+import { FlagsNotice } from './components/FlagsNotice';
 import { GapsNotice } from './components/GapsNotice';
 import { HeadlineCard } from './components/HeadlineCard';
 import { NoTransfers } from './components/NoTransfers';
 import { PassOnSheet } from './components/PassOnSheet';
 import { SearchBar } from './components/SearchBar';
-import { SharesCard } from './components/SharesCard';
+import { SharesSheet } from './components/SharesSheet';
 import { TransferRow } from './components/TransferRow';
 import { ViewControls } from './components/ViewControls';
+import { styles } from './Transfers.styles';
 
 type Props = RouteProps<'Transfers'>;
 
@@ -79,11 +81,11 @@ export function TransfersPage({ params }: Props) {
       )}
       {!q && (
         <>
-          {flags.map(flag => (
-            <FlagNotice key={flag.key} flag={flag} opensProgram />
-          ))}
-          <SharesCard view={view} summary={summary.data} onChange={change} />
-          {isWhole && <ApartCard fund={view.fund} range={range} onChange={change} />}
+          <FlagsNotice flags={flags} />
+          <View style={styles.pair}>
+            <SharesSheet view={view} summary={summary.data} onChange={change} />
+            {isWhole && <ApartSheet fund={view.fund} range={range} onChange={change} />}
+          </View>
         </>
       )}
     </>

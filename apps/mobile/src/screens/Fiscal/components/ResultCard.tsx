@@ -44,7 +44,7 @@ export function ResultCard({ year, totals }: { year: number; totals: FiscalTotal
         ))}
       </View>
       <TermHint
-        variant="caption"
+        asQuestion
         term={t('home:budget.term')}
         explanation={t('home:budget.explanation')}
       />

@@ -1,10 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
-import { ActionButton } from '../../../components/Buttons';
 import { Notice } from '../../../components/Notice';
 import { useSubscription } from '../../../hooks/useSubscription';
-import { styles } from '../Gate.styles';
 
 /** Settings has the subscription's own card, and the others are forms that show no figures. */
 const WITHOUT_BANNER = [
@@ -36,18 +33,9 @@ export function GraceBanner() {
       tone="warning"
       icon="calendar-alert-outline"
       title={t('gate.graceTitle', { count: daysLeft })}
+      onPress={isAdmin ? requestRenewal : undefined}
     >
-      <AppText variant="small" tone="warning">
-        {t(isAdmin ? 'gate.graceAdmin' : 'gate.graceMember', { lastDay })}
-      </AppText>
-      {isAdmin && (
-        <ActionButton
-          kind="outlined"
-          label={t('gate.requestRenewal')}
-          onPress={requestRenewal}
-          style={styles.bannerAction}
-        />
-      )}
+      {t(isAdmin ? 'gate.graceAdmin' : 'gate.graceMember', { lastDay })}
     </Notice>
   );
 }

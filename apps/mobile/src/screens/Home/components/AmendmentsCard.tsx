@@ -31,7 +31,7 @@ export function AmendmentsCard({ overview }: { overview: AmendmentsOverview }) {
           )}
           <View style={styles.terms}>
             <TermHint
-              variant="caption"
+              asQuestion
               term={t('amendments.term')}
               explanation={t('amendments.explanation')}
             />

@@ -3,7 +3,7 @@ import type { HomeSummary } from '@monitor-fiscal/domain/home';
 import { programName } from '@monitor-fiscal/domain/transfers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, InfoCard, ListRow } from '../../../components';
+import { ActionButton, InfoCard, ListRow, StatusChip } from '../../../components';
 import { useFormats } from '../../../hooks/useFormats';
 import { openRoute } from '../../../navigation/open';
 
@@ -19,10 +19,16 @@ export function AttentionCard({ home }: { home: HomeSummary }) {
     .map(status => ({ status, count: home.works[status] ?? 0 }))
     .filter(({ count }) => count > 0);
   const sourcesBehind = home.sources.filter(source => source.state !== 'ok').length;
-  const isCalm = flags.length + troubledWorks.length + sourcesBehind === 0;
+  const rows = flags.length + troubledWorks.length + Math.min(sourcesBehind, 1);
 
   return (
-    <InfoCard flush label={t('attention.label')}>
+    <InfoCard
+      flush
+      label={t('attention.label')}
+      aside={
+        rows > 1 && <StatusChip tone="warning" label={t('attention.count', { count: rows })} />
+      }
+    >
       {shownFlags.map(flag => (
         <ListRow
           key={flag.key}
@@ -66,7 +72,7 @@ export function AttentionCard({ home }: { home: HomeSummary }) {
           caption={t('attention.sourcesCaption')}
         />
       )}
-      {isCalm && (
+      {rows === 0 && (
         <ListRow dot="good" title={t('attention.calm')} caption={t('attention.calmCaption')} />
       )}
     </InfoCard>

@@ -50,7 +50,7 @@ export function BudgetCard({ overview: { latest } }: { overview: FiscalOverview 
         </AppText>
       )}
       <View style={styles.terms}>
-        <TermHint variant="caption" term={t('budget.term')} explanation={t('budget.explanation')} />
+        <TermHint asQuestion term={t('budget.term')} explanation={t('budget.explanation')} />
       </View>
     </InfoCard>
   );

@@ -8,6 +8,7 @@ import {
   type TransferPage,
 } from '@monitor-fiscal/domain/transfers';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton, AppText, BigFigure, InfoCard, TermHint } from '../../../components';
 import { ColumnChart } from '../../../components/charts/ColumnChart';
 import { useFormats } from '../../../hooks/useFormats';
@@ -15,6 +16,7 @@ import { useToday } from '../../../hooks/useToday';
 import { useTransfersSummary } from '../../../hooks/useTransfers';
 import { filterOf } from '../../../stores/transferView';
 import { capitalised } from '../../../utils/formats';
+import { styles } from '../Transfers.styles';
 import { usePeriodLabel } from '../usePeriodLabel';
 import { ComparisonLine } from './ComparisonLine';
 import type { ViewProps } from './viewProps';
@@ -74,12 +76,14 @@ export function HeadlineCard({ view, page, onChange }: ViewProps & { page?: Tran
       aside={<TermHint iconOnly term={t('headline.label')} explanation={t('headline.meaning')} />}
     >
       {total && (
-        <BigFigure
-          cents={total.totalCents ?? null}
-          caption={
-            total.totalCents === null ? undefined : t('headline.count', { count: total.count ?? 0 })
-          }
-        />
+        <View style={styles.figureLine}>
+          <BigFigure cents={total.totalCents ?? null} />
+          {total.totalCents !== null && (
+            <AppText variant="small" tone="muted">
+              {t('headline.count', { count: total.count ?? 0 })}
+            </AppText>
+          )}
+        </View>
       )}
       {summary && (
         <ComparisonLine comparison={summary.comparison} totalCents={summary.totalCents} />
@@ -103,6 +107,7 @@ export function HeadlineCard({ view, page, onChange }: ViewProps & { page?: Tran
       {chosenMonth && (
         <ActionButton
           kind="text"
+          style={styles.cardLink}
           label={t('chart.zoomOut', { period: labelOf(chartPeriod).toLowerCase() })}
           onPress={() => onChange({ period: chartPeriod, zoomedFrom: undefined })}
         />

@@ -7,7 +7,6 @@ import {
   type TransferDetail,
 } from '@monitor-fiscal/domain/transfers';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText, FactRow, InfoCard, Money } from '../../../components';
 import { useFormats } from '../../../hooks/useFormats';
 
@@ -18,11 +17,9 @@ function FactsCard({ label, facts, note }: { label: string; facts: Fact[]; note?
   const known = facts.filter(([, value]) => value);
   return known.length > 0 ? (
     <InfoCard label={label}>
-      <View>
-        {known.map(([name, value, explanation]) => (
-          <FactRow key={name} label={name} value={value} explanation={explanation} />
-        ))}
-      </View>
+      {known.map(([name, value, explanation]) => (
+        <FactRow key={name} label={name} value={value} explanation={explanation} />
+      ))}
       {note ? (
         <AppText variant="small" tone="muted">
           {note}
@@ -47,11 +44,9 @@ export function TransferFacts({ transfer }: { transfer: TransferDetail }) {
     <>
       {parts && parts.length > 1 && (
         <InfoCard label={t('detail.parts')}>
-          <View>
-            {parts.map(({ label, cents }, index) => (
-              <FactRow key={index} label={label} value={<Money cents={cents} />} />
-            ))}
-          </View>
+          {parts.map(({ label, cents }, index) => (
+            <FactRow key={index} label={label} value={<Money cents={cents} />} />
+          ))}
         </InfoCard>
       )}
       <FactsCard

@@ -9,7 +9,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionButton, AppText, InfoCard, LabelledBar, Money, Tappable } from '../../../components';
+import { ActionButton, AppText, LabelledBar, Money, Tappable } from '../../../components';
 import { BottomPanel } from '../../../components/BottomPanel';
 import { DonutChart } from '../../../components/charts/DonutChart';
 import { useFormats } from '../../../hooks/useFormats';
@@ -18,10 +18,8 @@ import { openRoute } from '../../../navigation/open';
 import { styles } from '../Transfers.styles';
 import type { ViewProps } from './viewProps';
 
-/** Few enough that the list is still near. The rest are in a sheet. */
-const SHOWN_AT_FIRST = 3;
-
-export function SharesCard({
+/** A button, and the sheet that it opens: the period's total by program. */
+export function SharesSheet({
   view,
   summary,
   onChange,
@@ -30,7 +28,7 @@ export function SharesCard({
   const { language, percent } = useFormats();
   const today = useToday();
   const [listsAll, setListsAll] = useState(false);
-  if (!summary || summary.programs.length < 2 || summary.count <= SHOWN_AT_FIRST) {
+  if (!summary || summary.programs.length < 2) {
     return null;
   }
   const { programs } = summary;
@@ -61,15 +59,14 @@ export function SharesCard({
   });
 
   return (
-    <InfoCard label={t('shares.label')}>
-      <View>
-        {bars.slice(0, SHOWN_AT_FIRST)}
-        <ActionButton
-          kind="text"
-          label={t('shares.all', { total: programs.length })}
-          onPress={() => setListsAll(true)}
-        />
-      </View>
+    <>
+      <ActionButton
+        kind="outlined"
+        icon="chart-donut"
+        label={t('shares.label')}
+        style={styles.breakdown}
+        onPress={() => setListsAll(true)}
+      />
       {listsAll && (
         <BottomPanel title={t('shares.label')} onClose={() => setListsAll(false)}>
           <DonutChart
@@ -83,6 +80,6 @@ export function SharesCard({
           <View>{bars}</View>
         </BottomPanel>
       )}
-    </InfoCard>
+    </>
   );
 }
