@@ -2,6 +2,7 @@ import { shiftDay } from '@monitor-fiscal/domain';
 import type { Scene } from '../harness/scene';
 
 const see = text => page => page.getByText(text).first().waitFor();
+const onHome = text => page => Promise.all([see(text)(page), see('Pede atenção')(page)]);
 const tap = (page, name) => page.getByRole('button', { name }).first().click();
 const TOKEN = 'ab12'.repeat(12);
 
@@ -87,12 +88,12 @@ export const scenes: Scene[] = [
     ),
     reach: see('A assinatura vence em'),
   },
-  { name: 'gate-grace-admin', as: 'grace', reach: see('Pedir renovação') },
+  { name: 'gate-grace-admin', as: 'grace', reach: onHome('Pedir renovação') },
   {
     name: 'gate-grace-member',
     as: 'grace',
     prepare: asRole('member'),
-    reach: see('Fale com um administrador'),
+    reach: onHome('Fale com um administrador'),
   },
   { name: 'gate-inactive-member', as: 'inactive', reach: see('admin@inativa.example') },
   {
