@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@monitor-fiscal/domain';
 import { i18n } from '../locales';
 
-export type FailureCode =
+type FailureCode =
   | ErrorCode
   /** No answer: no network, no server, or a time-out. */
   | 'unreachable'

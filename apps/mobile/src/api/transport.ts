@@ -12,7 +12,7 @@ export const http = axios.create({
 });
 
 const SESSION_REFUSALS = ['session_expired', 'member_removed', 'subscription_inactive'] as const;
-export type SessionRefusal = (typeof SESSION_REFUSALS)[number];
+type SessionRefusal = (typeof SESSION_REFUSALS)[number];
 
 interface SessionLink {
   token: () => string | null;

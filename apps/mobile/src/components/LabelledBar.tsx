@@ -12,10 +12,9 @@ interface Props {
   /** From 0 to 1, and capped there. Null leaves the track empty. */
   fraction: number | null;
   tone?: Tone;
-  color?: string;
 }
 
-export function LabelledBar({ label, value, fraction, tone = 'primary', color }: Props) {
+export function LabelledBar({ label, value, fraction, tone = 'primary' }: Props) {
   const share = Math.min(Math.max(fraction || 0, 0), 1);
   return (
     <View style={styles.bar}>
@@ -30,10 +29,7 @@ export function LabelledBar({ label, value, fraction, tone = 'primary', color }:
       <View aria-hidden style={styles.track}>
         {share > 0 && (
           <View
-            style={[
-              styles.fill,
-              { width: `${share * 100}%`, backgroundColor: color ?? tones[tone].fill },
-            ]}
+            style={[styles.fill, { width: `${share * 100}%`, backgroundColor: tones[tone].fill }]}
           />
         )}
       </View>

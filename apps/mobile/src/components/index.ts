@@ -4,7 +4,7 @@ export { AppText } from './AppText';
 export { BigFigure, Money } from './Money';
 export { DialogFrame } from './DialogFrame';
 export { FilterChips, PeriodStepper, RemovableChip, SegmentedSwitch } from './Choices';
-export { FactRow, GroupHeading, ListRow } from './Rows';
+export { FactRow, ListRow } from './Rows';
 export { Icon, type IconName } from './Icon';
 export { InfoCard } from './InfoCard';
 export { LabelledBar } from './LabelledBar';

@@ -8,7 +8,7 @@ import { useQueuedWrites } from '../stores/writeQueue';
 import { useMe } from './useMe';
 import type { Reading, ReadingOptions } from './useReading';
 
-export interface OwnReading<Item> extends Reading<unknown> {
+interface OwnReading<Item> extends Reading<unknown> {
   /** With the waiting writes applied, even if the server's list has never loaded. */
   items: Shown<Item>[];
 }

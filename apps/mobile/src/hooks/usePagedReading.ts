@@ -20,7 +20,7 @@ export interface Paging {
 }
 
 /** `data` is the first page, which carries the totals of the whole list. */
-export interface PagedReading<FirstPage, Item> extends Reading<FirstPage>, Paging {
+interface PagedReading<FirstPage, Item> extends Reading<FirstPage>, Paging {
   items: Item[];
 }
 

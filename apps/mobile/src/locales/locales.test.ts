@@ -31,13 +31,12 @@ test('zero and a million take the plural in Portuguese', () => {
 });
 
 test.each([
-  ['pt', ['ontem às 23:30', 'há 3 dias', '31 de dezembro de 2026', '1.234,5%', '—']],
-  ['en', ['yesterday at 23:30', '3 days ago', '31 December 2026', '1,234.5%', '—']],
+  ['pt', ['ontem às 23:30', '31 de dezembro de 2026', '1.234,5%', '—']],
+  ['en', ['yesterday at 23:30', '31 December 2026', '1,234.5%', '—']],
 ])("dates are the town's own, in %s", (language, expected) => {
   const formats = formatsFor(language, '2027-01-06', 'America/Rio_Branco');
   expect([
     formats.moment('2027-01-06T04:30:00Z'),
-    formats.relativeDay('2027-01-03'),
     formats.dayHeading('2026-12-31'),
     formats.percent(1234.5),
     formats.percent(null),

@@ -11,7 +11,7 @@ import {
 } from './writes';
 import type { WriteShelf } from './writeShelf';
 
-export interface QueuePorts {
+interface QueuePorts {
   shelf: WriteShelf;
   call: CallApi;
   /** The API's code for a failed call, or undefined if the API itself did not answer. */

@@ -1,6 +1,6 @@
 import { type QueuedWrite, queuedWriteSchema } from './writes';
 
-export interface KeyValueStorage {
+interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

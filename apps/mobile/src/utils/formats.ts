@@ -28,8 +28,6 @@ const CALENDARS = {
   en: { locale: enUS, long: 'd MMMM', withYear: 'd MMMM yyyy', month: 'MMMM yyyy' },
 };
 
-const NEARBY_DAYS = 30;
-
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Dates and percentages in one language, as seen from the town on that day. */
@@ -64,11 +62,6 @@ export function formatsFor(language: Language, today: Day, timeZone: string) {
         dayByName(value) ??
           (yearOf(value) === yearOf(today) ? write(value, patterns.long) : longDay(value)),
       ),
-    relativeDay(value: Day): string {
-      const days = Math.abs(daysBetween(today, value));
-      const nearby = t(value < today ? 'daysAgo' : 'inDays', { days });
-      return dayByName(value) ?? (days <= NEARBY_DAYS ? nearby : day(value));
-    },
     moment(instant: Instant | number): string {
       const date = new Date(instant);
       const itsDay = dayIn(timeZone, date);

@@ -1,7 +1,7 @@
 import { MODULE_SOURCES } from '@monitor-fiscal/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListPage, NothingHere, Notice, SourceCredit } from '../../components';
+import { ListPage, NothingHere, Notice, SourceCredit, TermHint } from '../../components';
 import { useAmendments, useFirstWholeYear } from '../../hooks/useAmendments';
 import type { AmendmentFilter } from '../../repositories/amendments';
 import { AmendmentFilters } from './components/AmendmentFilters';
@@ -15,6 +15,10 @@ export function AmendmentsPage() {
   const mayBeIncomplete =
     since !== undefined && filter.type !== 'special' && (filter.year ?? 0) < since;
   const clear = { label: t('clearFilters'), onPress: () => setFilter({}) };
+  const drawTerm = () =>
+    reading.items.length > 0 && (
+      <TermHint asQuestion term={t('committed')} explanation={t('committedHint')} />
+    );
 
   return (
     <ListPage
@@ -22,6 +26,7 @@ export function AmendmentsPage() {
       reading={reading}
       sources={MODULE_SOURCES.amendments}
       controls={<AmendmentFilters filter={filter} onChange={setFilter} />}
+      summary={drawTerm}
       items={reading.items}
       keyOf={amendment => amendment.id}
       headingOf={amendment => String(amendment.year)}

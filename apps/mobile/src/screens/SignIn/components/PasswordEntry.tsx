@@ -1,7 +1,6 @@
 import type { FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '../../../components/forms';
-import type { CheckedForm } from '../../../components/forms/useCheckedForm';
+import { type CheckedForm, FormField } from '../../../components/forms';
 import type { useAttempt } from '../../../hooks/useAttempt';
 import { CURRENT_PASSWORD_INPUT } from '../fields';
 import { SubmitButton } from './SubmitButton';
