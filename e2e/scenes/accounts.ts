@@ -86,7 +86,7 @@ export const scenes: Scene[] = [
     prepare: withMe(
       me => (me.organization.subscriptionEnds = shiftDay(me.checkedAt.slice(0, 10), 20)),
     ),
-    reach: see('A assinatura vence em'),
+    reach: onHome('A assinatura vence em'),
   },
   { name: 'gate-grace-admin', as: 'grace', reach: onHome('Pedir renovação') },
   {

@@ -15,7 +15,7 @@ interface NothingProps {
   action?: { label: string; onPress: () => unknown };
 }
 
-export function NothingHere({ title, message, icon = 'tray', action }: NothingProps) {
+export function NothingHere({ title, message, icon = 'inbox-outline', action }: NothingProps) {
   return (
     <View style={styles.message}>
       <View style={styles.badge}>
