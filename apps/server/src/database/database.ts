@@ -1,4 +1,3 @@
-import pg from 'pg';
 import type { Connection, ConnectionPool } from './connection';
 import { openEmbedded } from './embedded/folder';
 import { migrate } from './migrate';
@@ -30,11 +29,19 @@ export interface Database {
   close(): Promise<void>;
 }
 
+/** `set` takes no parameters, so anything but a plain id is refused before it reaches the text. */
+function quotedId(id: string): string {
+  if (!/^[0-9a-f-]+$/.test(id)) {
+    throw new Error('A tenant is named by ids alone');
+  }
+  return `'${id}'`;
+}
+
 const tenantSetUp = ({ municipalityId, orgId, memberId }: Tenant) =>
   'set local role monitor_member;' +
-  `set local monitor.municipality_id = ${pg.escapeLiteral(municipalityId)};` +
-  `set local monitor.org_id = ${pg.escapeLiteral(orgId)};` +
-  `set local monitor.member_id = ${pg.escapeLiteral(memberId)}`;
+  `set local monitor.municipality_id = ${quotedId(municipalityId)};` +
+  `set local monitor.org_id = ${quotedId(orgId)};` +
+  `set local monitor.member_id = ${quotedId(memberId)}`;
 
 /** Brings the schema up to date, and owns the pool from then on. */
 export async function databaseOn(pool: ConnectionPool, embedded: boolean): Promise<Database> {
@@ -45,7 +52,7 @@ export async function databaseOn(pool: ConnectionPool, embedded: boolean): Promi
     throw error;
   }
   return {
-    asMember: (tenant, mode, work) => inTransaction(pool, mode, tenantSetUp(tenant), work),
+    asMember: async (tenant, mode, work) => inTransaction(pool, mode, tenantSetUp(tenant), work),
     asAccounts: work => inTransaction(pool, 'write', 'set local role monitor_accounts', work),
     asJobs: work => inTransaction(pool, 'write', 'set local role monitor_jobs', work),
     async execute(text, values) {

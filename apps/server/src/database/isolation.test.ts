@@ -55,6 +55,11 @@ test('a member can neither change official records nor read sessions', async () 
   await expect(attempt(sql`select * from sessions`)).rejects.toThrow('permission denied');
 });
 
+test('a tenant that is not made of ids is refused', async () => {
+  const odd = { ...stranger, orgId: "'; set local role none; --" };
+  await expect(database.asMember(odd, 'read', async () => 'ran')).rejects.toThrow('ids alone');
+});
+
 test('a tenant lasts one transaction', async () => {
   await database.asMember(resident, 'read', db => countIn(db, 'transfers'));
   const { rows } = await database.execute(
