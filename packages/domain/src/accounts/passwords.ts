@@ -4,7 +4,7 @@ import { linkTokenSchema } from './links';
 import { emailSchema, givenPasswordSchema, sessionReplySchema } from './session';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const newPasswordSchema = typedText(MIN_PASSWORD_LENGTH, 128);
+const newPasswordSchema = typedText(MIN_PASSWORD_LENGTH, 128);
 
 const linkAndPassword = z.object({ token: linkTokenSchema, password: newPasswordSchema });
 

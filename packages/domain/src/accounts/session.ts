@@ -64,7 +64,7 @@ export const signOut = defineEndpoint({
   access: 'signedIn',
 });
 
-export const meSchema = z.object({
+const meSchema = z.object({
   member: memberSchema,
   organization: organizationSchema,
   municipality: municipalitySchema,

@@ -18,7 +18,7 @@ export const AMENDMENT_TYPES = [
   'committee',
   'special',
 ] as const;
-export const amendmentTypeSchema = z.enum(AMENDMENT_TYPES);
+const amendmentTypeSchema = z.enum(AMENDMENT_TYPES);
 export type AmendmentType = z.infer<typeof amendmentTypeSchema>;
 
 /** The party is today's, so someone who has left Congress has none. */
@@ -39,7 +39,7 @@ const planFactsSchema = z.object({
 export type PlanFacts = z.infer<typeof planFactsSchema>;
 
 /** One municipality's share of an amendment. */
-export const amendmentSchema = z.object({
+const amendmentSchema = z.object({
   id: idSchema,
   municipalityId: municipalityIdSchema,
   type: amendmentTypeSchema,

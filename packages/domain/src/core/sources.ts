@@ -28,7 +28,7 @@ export const MODULE_SOURCES = {
   works: ['sismob', 'caixa-works'],
 } as const satisfies Record<string, readonly SourceId[]>;
 
-export const STALE_AFTER_HOURS = 48;
+const STALE_AFTER_HOURS = 48;
 export const FAILING_AFTER_ATTEMPTS = 3;
 
 export const sourceSyncSchema = z.object({

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { type Day, daysBetween, shiftDay } from './days';
 
-export const GRACE_DAYS = 15;
+const GRACE_DAYS = 15;
 
 export const subscriptionStatusSchema = z.enum(['active', 'grace', 'inactive']);
 export type SubscriptionStatus = z.infer<typeof subscriptionStatusSchema>;

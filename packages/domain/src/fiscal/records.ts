@@ -29,7 +29,7 @@ export const fiscalEntrySchema = z.object({
 });
 export type FiscalEntry = z.infer<typeof fiscalEntrySchema>;
 
-export const fiscalRemarkSchema = z.discriminatedUnion('type', [
+const fiscalRemarkSchema = z.discriminatedUnion('type', [
   /** From January to `month`, the monthly books and the bimonthly report disagree. */
   z.object({
     type: z.literal('mismatch'),
@@ -44,7 +44,7 @@ export const fiscalRemarkSchema = z.discriminatedUnion('type', [
 export type FiscalRemark = z.infer<typeof fiscalRemarkSchema>;
 
 /** Null is "not published". */
-export const fiscalPeriodSchema = z.object({
+const fiscalPeriodSchema = z.object({
   ...span,
   revenueCents: centsSchema.nullable(),
   expenseCents: centsSchema.nullable(),
@@ -53,7 +53,7 @@ export const fiscalPeriodSchema = z.object({
 export type FiscalPeriod = z.infer<typeof fiscalPeriodSchema>;
 
 /** January to `throughMonth`, less `missingMonths`, which lack one side or both. */
-export const fiscalTotalsSchema = z.object({
+const fiscalTotalsSchema = z.object({
   throughMonth: monthNumber,
   missingMonths: z.array(monthNumber),
   revenueCents: centsSchema,

@@ -7,7 +7,7 @@ import { INDICATOR_CODES, INDICATOR_GROUPS } from './catalogue';
  * - `near`: under a ceiling, but past its warning level.
  * - `doubtful`: the declared value looks like a filing error, so it is not judged.
  */
-export const verdictSchema = z.enum([
+const verdictSchema = z.enum([
   'within',
   'near',
   'outside',

@@ -8,7 +8,7 @@ export const INBOX_RETENTION_DAYS = 365;
 /** PostgreSQL has no year 0. */
 export const storableInstant = instantSchema.refine(at => at >= '1900', 'Expected 1900 or later');
 
-export const alertEventSchema = targetRefSchema.extend({
+const alertEventSchema = targetRefSchema.extend({
   id: idSchema,
   ruleId: idSchema,
   memberId: idSchema,

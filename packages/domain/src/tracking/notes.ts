@@ -19,7 +19,7 @@ export type NotedType = z.infer<typeof notedTypeSchema>;
 
 export const noteTextSchema = z.object({ text: typedText(1, MAX_NOTE_LENGTH) });
 
-export const noteSchema = z.object({
+const noteSchema = z.object({
   id: idSchema,
   memberId: idSchema,
   orgId: idSchema,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { type Bilingual, defineEndpoint, typedText } from '../core';
 
-export const pushTokenSchema = z.object({
+const pushTokenSchema = z.object({
   token: typedText(1, 4096),
   platform: z.enum(['ios', 'android']),
 });

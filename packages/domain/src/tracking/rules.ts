@@ -15,7 +15,7 @@ export const MAX_ENABLED_RULES = 50;
 /** Counting those that are switched off. */
 export const MAX_RULES = 500;
 
-export const conditionSchema = z.enum([
+const conditionSchema = z.enum([
   'new_transfer',
   'late_or_short',
   'payment_received',
@@ -34,10 +34,7 @@ export const CONDITIONS_FOR: Record<EntityType, readonly [AlertCondition, ...Ale
 };
 
 const THRESHOLD_RANGE = 'Expected a percentage from 0 to 100';
-export const thresholdSchema = z
-  .number(THRESHOLD_RANGE)
-  .min(0, THRESHOLD_RANGE)
-  .max(100, THRESHOLD_RANGE);
+const thresholdSchema = z.number(THRESHOLD_RANGE).min(0, THRESHOLD_RANGE).max(100, THRESHOLD_RANGE);
 
 /** Reads `50`, `37,5`, `37.5` or `50 %`. Anything else is null. */
 export function parseTypedPercentage(text: string): number | null {
@@ -78,7 +75,7 @@ export const newRuleSchema = ruleFieldsSchema
 
 export const ruleChangesSchema = ruleFieldsSchema.partial();
 
-export const alertRuleSchema = ruleFieldsSchema.extend({
+const alertRuleSchema = ruleFieldsSchema.extend({
   id: idSchema,
   memberId: idSchema,
   createdAt: instantSchema,

@@ -10,8 +10,8 @@ import {
 } from '../core';
 import { clientId } from './target';
 
-export const MAX_SUBJECT_LENGTH = 120;
-export const MAX_SUPPORT_BODY_LENGTH = 4000;
+const MAX_SUBJECT_LENGTH = 120;
+const MAX_SUPPORT_BODY_LENGTH = 4000;
 export const MAX_SUPPORT_MESSAGES_PER_DAY = 50;
 
 export const supportDraftSchema = z.object({
@@ -20,7 +20,7 @@ export const supportDraftSchema = z.object({
 });
 export type SupportDraft = z.infer<typeof supportDraftSchema>;
 
-export const supportMessageSchema = z.object({
+const supportMessageSchema = z.object({
   id: idSchema,
   memberId: idSchema,
   subject: z.string(),

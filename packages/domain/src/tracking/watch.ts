@@ -4,7 +4,7 @@ import { clientId, targetRefSchema, targetSchema } from './target';
 
 export const MAX_WATCH_ITEMS = 500;
 
-export const watchItemSchema = targetRefSchema.extend({
+const watchItemSchema = targetRefSchema.extend({
   id: idSchema,
   memberId: idSchema,
   createdAt: instantSchema,

@@ -10,7 +10,7 @@ export const transferScopeSchema = z.enum(['federal', 'school', 'shared_tax']);
 export type TransferScope = z.infer<typeof transferScopeSchema>;
 
 export const MAX_SEARCH_LENGTH = 100;
-export const MAX_FILTER_PROGRAMS = 100;
+const MAX_FILTER_PROGRAMS = 100;
 
 /** `?from=&to=` means the same as leaving them out. */
 const orBlank = <Schema extends z.ZodType>(schema: Schema) =>

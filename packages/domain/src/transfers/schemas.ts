@@ -11,7 +11,7 @@ import {
 import { instalmentFlagSchema } from '../instalments';
 import { fundSchema, transferScopeSchema } from './filter';
 
-export const transferSourceSchema = z.enum(['fns', 'fnde', 'fundeb']);
+const transferSourceSchema = z.enum(['fns', 'fnde', 'fundeb']);
 export type TransferSource = z.infer<typeof transferSourceSchema>;
 
 const text = z.string().nullable();
@@ -52,7 +52,7 @@ export const transferPageSchema = pageOf(transferSchema).extend({
 });
 export type TransferPage = z.infer<typeof transferPageSchema>;
 
-export const fullTransferSchema = transferSchema.omit({ paidFor: true }).extend({
+const fullTransferSchema = transferSchema.omit({ paidFor: true }).extend({
   sourceId: transferSourceSchema,
   scope: transferScopeSchema,
   subProgram: text,

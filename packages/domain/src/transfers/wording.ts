@@ -46,7 +46,7 @@ export const formatMonth = (month: Month, pattern: string, language: Language): 
   format(dayToLocalDate(firstDayOf(month)), pattern, { locale: LOCALES[language] });
 
 /** `outubro de 2025` */
-export const monthAndYear = (month: Month, language: Language): string =>
+const monthAndYear = (month: Month, language: Language): string =>
   formatMonth(month, { pt: "MMMM 'de' yyyy", en: 'MMMM yyyy' }[language], language);
 
 export function rangeText({ from, to }: DayRange, language: Language): string {

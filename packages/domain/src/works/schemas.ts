@@ -11,7 +11,7 @@ import {
 } from '../core';
 
 export const WORK_SYSTEMS = ['health_works', 'bank_works'] as const;
-export const workSystemSchema = z.enum(WORK_SYSTEMS);
+const workSystemSchema = z.enum(WORK_SYSTEMS);
 export type WorkSystem = z.infer<typeof workSystemSchema>;
 
 /** In the order of the list: what needs attention comes first. */
