@@ -68,5 +68,15 @@ export const scenes: Scene[] = [
       await page.getByText('Entendi').waitFor();
     },
   },
+  {
+    name: 'home-english',
+    prepare: page => page.addInitScript("localStorage.setItem('language', 'en')"),
+    reach: page => page.getByText('Needs attention').waitFor(),
+  },
+  {
+    name: 'home-wide',
+    prepare: page => page.setViewportSize({ width: 1000, height: 700 }),
+    reach: loaded,
+  },
   { name: 'more', path: 'more', reach: page => page.getByText('Sua conta').waitFor() },
 ];

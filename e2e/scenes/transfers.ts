@@ -34,7 +34,7 @@ export const scenes: Scene[] = [
   {
     name: 'transfers-shares',
     path,
-    reach: page => openSheet(page, 'Por programa', 'Abrir um programa'),
+    reach: page => openSheet(page, 'Por programa', 'Saúde da Família'),
   },
   {
     name: 'transfers-month',
@@ -76,6 +76,17 @@ export const scenes: Scene[] = [
     reach: page => shows(page, /Fundo Nacional de Saúde.*às/),
   },
   { name: 'transfers-filter', path, reach: page => openSheet(page, 'Filtrar', 'Valor mínimo') },
+  {
+    name: 'transfers-filter-refused',
+    path,
+    async reach(page) {
+      await openSheet(page, 'Filtrar', 'Valor mínimo');
+      await page.getByLabel('Valor mínimo').fill('muito');
+      await page.getByText('Últimos 30 dias').scrollIntoViewIfNeeded();
+      await tap(page, 'Ver repasses');
+      await page.getByRole('alert').first().waitFor();
+    },
+  },
   { name: 'transfers-pass-on', path, reach: page => openSheet(page, 'Compartilhar', 'Planilha') },
   {
     name: 'transfers-search',

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { styles } from './BottomPanel.styles';
 import { IconAction } from './Buttons';
+import { FaultContext, useFaultScrolling } from './forms/useFaultInView';
 import { Overlay } from './Overlay';
 import { styles as frameStyles } from './PageFrame.styles';
 
@@ -15,6 +16,8 @@ interface Props {
   onClose: () => void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
+  /** For a form: how often it was submitted. Each time, its first field in error comes into view. */
+  attempts?: number;
   children: ReactNode;
 }
 
@@ -24,10 +27,11 @@ const Backing = () => <View style={styles.backing} />;
 const Handle = () => <View style={styles.handle} />;
 
 /** A bottom sheet, as tall as its content, and open for as long as it is rendered. */
-export function BottomPanel({ title, onClose, footer, children }: Props) {
+export function BottomPanel({ title, onClose, footer, attempts = 0, children }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const [room, setRoom] = useState(useWindowDimensions().height);
+  const { scrollRef, showFault } = useFaultScrolling(attempts);
   return (
     <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView
@@ -57,8 +61,12 @@ export function BottomPanel({ title, onClose, footer, children }: Props) {
               </AppText>
               <IconAction icon="close" tone="muted" label={t('close')} onPress={onClose} />
             </View>
-            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-              {children}
+            <ScrollView
+              ref={scrollRef}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+            >
+              <FaultContext value={showFault}>{children}</FaultContext>
             </ScrollView>
             {footer && <View style={frameStyles.footer}>{footer}</View>}
           </BottomSheetView>

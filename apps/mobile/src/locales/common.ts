@@ -43,7 +43,6 @@ export const common = defineWording({
       hint: 'Toque no gráfico para ver os valores',
       previous: 'Valor anterior',
       next: 'Próximo valor',
-      others: 'Outros',
     },
     form: {
       required: 'Preencha este campo',
@@ -106,7 +105,6 @@ export const common = defineWording({
       hint: 'Tap the chart to see its values',
       previous: 'Previous value',
       next: 'Next value',
-      others: 'Others',
     },
     form: {
       required: 'Fill in this field',

@@ -61,7 +61,6 @@ export const transfers = defineWording({
     },
     shares: {
       label: 'Por programa',
-      choose: 'Abrir um programa',
     },
     apart: {
       label: 'Fora do total',
@@ -176,7 +175,6 @@ export const transfers = defineWording({
     },
     shares: {
       label: 'By program',
-      choose: 'Open a program',
     },
     apart: {
       label: 'Not in the total',

@@ -147,7 +147,7 @@ export function changeOnYearBefore({
 }
 
 /** Each program's percentage of the total. Null when a negative one makes shares meaningless. */
-export function programShares(programs: ProgramTotal[]): number[] | null {
+export function programShares(programs: { cents: Cents }[]): number[] | null {
   const total = sumCents(programs, program => program.cents);
   return total > 0 && programs.every(program => program.cents >= 0)
     ? programs.map(program => (program.cents / total) * 100)

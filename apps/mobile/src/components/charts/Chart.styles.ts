@@ -49,5 +49,7 @@ export const styles = StyleSheet.create({
   swatch: { width: 10, height: 10, borderRadius: radius.round },
   dash: { height: 2 },
   donut: { alignItems: 'center', pointerEvents: 'none' },
+  slice: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.xs },
+  sliceWords: { flex: 1 },
   ring: { alignItems: 'center', gap: space.xs },
 });

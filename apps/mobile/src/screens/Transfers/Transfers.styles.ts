@@ -19,6 +19,5 @@ export const styles = StyleSheet.create({
   breakdown: { flexGrow: 1, paddingHorizontal: space.sm },
   tight: { gap: space.xs },
   padded: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  share: { justifyContent: 'center', minHeight: TOUCH_TARGET, paddingVertical: space.sm },
   choice: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TOUCH_TARGET },
 });

@@ -69,7 +69,8 @@ export function FilterSheet({ view, onApply, onClose }: Props) {
     minCents: asTyped(view.minCents),
     maxCents: asTyped(view.maxCents),
   });
-  const [submitted, setSubmitted] = useState(false);
+  const [attempts, setAttempts] = useState(0);
+  const submitted = attempts > 0;
 
   const centsOf = (text: string) => parseTypedAmount(text) ?? undefined;
   const amounts = { minCents: centsOf(typed.minCents), maxCents: centsOf(typed.maxCents) };
@@ -88,7 +89,7 @@ export function FilterSheet({ view, onApply, onClose }: Props) {
   }
 
   function apply() {
-    setSubmitted(true);
+    setAttempts(attempts + 1);
     if (!hasProblem) {
       const to = days.to ?? latest(today, days.from ?? today);
       const from = days.from ?? earliest(firstDayOfHistory(today), to);
@@ -101,6 +102,7 @@ export function FilterSheet({ view, onApply, onClose }: Props) {
     <BottomPanel
       title={t('filter.title')}
       onClose={onClose}
+      attempts={attempts}
       footer={
         <View style={styles.tight}>
           {submitted && hasProblem && (

@@ -2,14 +2,12 @@ import { yearOf } from '@monitor-fiscal/domain';
 import {
   earliest,
   programName,
-  programShares,
   type ProgramTotal,
   type TransfersSummary,
 } from '@monitor-fiscal/domain/transfers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ActionButton, AppText, LabelledBar, Money, Tappable } from '../../../components';
+import { ActionButton } from '../../../components';
 import { BottomPanel } from '../../../components/BottomPanel';
 import { DonutChart } from '../../../components/charts/DonutChart';
 import { useFormats } from '../../../hooks/useFormats';
@@ -25,18 +23,17 @@ export function SharesSheet({
   onChange,
 }: ViewProps & { summary?: TransfersSummary }) {
   const { t } = useTranslation('transfers');
-  const { language, percent } = useFormats();
+  const { language } = useFormats();
   const today = useToday();
-  const [listsAll, setListsAll] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   if (!summary || summary.programs.length < 2) {
     return null;
   }
   const { programs } = summary;
-  const shares = programShares(programs);
   const year = yearOf(view.period.kind === 'all' ? today : earliest(summary.from, today));
 
   function open(program: ProgramTotal) {
-    setListsAll(false);
+    setIsOpen(false);
     if (view.scope === 'federal') {
       openRoute('TransferProgram', { programId: program.programId, year });
     } else {
@@ -45,19 +42,6 @@ export function SharesSheet({
     }
   }
 
-  const bars = programs.map((program, index) => {
-    const share = shares?.[index];
-    return (
-      <Tappable key={program.programId} style={styles.share} onPress={() => open(program)}>
-        <LabelledBar
-          label={programName(program, language)}
-          value={share === undefined ? <Money short cents={program.cents} /> : percent(share)}
-          fraction={(share ?? 0) / 100}
-        />
-      </Tappable>
-    );
-  });
-
   return (
     <>
       <ActionButton
@@ -65,19 +49,18 @@ export function SharesSheet({
         icon="chart-donut"
         label={t('shares.label')}
         style={styles.breakdown}
-        onPress={() => setListsAll(true)}
+        onPress={() => setIsOpen(true)}
       />
-      {listsAll && (
-        <BottomPanel title={t('shares.label')} onClose={() => setListsAll(false)}>
+      {isOpen && (
+        <BottomPanel title={t('shares.label')} onClose={() => setIsOpen(false)}>
           <DonutChart
             title={t('shares.label')}
             slices={programs.map(each => ({
               label: programName(each, language),
               cents: each.cents,
+              onPress: () => open(each),
             }))}
           />
-          <AppText variant="label">{t('shares.choose')}</AppText>
-          <View>{bars}</View>
         </BottomPanel>
       )}
     </>
