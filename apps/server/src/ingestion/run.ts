@@ -168,14 +168,16 @@ class SourceRun {
     // An old year that will not load is retried, but does not make today's figures stale.
     const matters = ({ year }: SliceOutcome) =>
       year === undefined || year === this.options.year || isRecentYear(year, this.today);
-    const [first] = failed;
+    // An unknown year stores no reading to hold its warning, so the attempt keeps it.
+    const first = failed[0] ?? outcomes.find(outcome => outcome.unknown);
+    const cause = first?.failure?.message ?? first?.warnings?.join('; ');
     await this.services.database.asJobs(db =>
       recordAttempt(db, {
         municipalityId: town.id,
         sourceId: this.connector.id,
         at: this.services.clock().toISOString(),
         succeeded: !failed.some(matters),
-        message: first ? [first.year, first.failure?.message].filter(Boolean).join(': ') : '',
+        message: [first?.year, cause].filter(Boolean).join(': '),
         dataUpTo,
       }),
     );

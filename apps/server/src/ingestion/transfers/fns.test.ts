@@ -16,6 +16,7 @@ import {
 import { readInstalmentFlags } from '../../database/instalmentFlags';
 import { jsonReply } from '../../demo/mirror';
 import { parseInstalment } from '../../sources/fns/instalment';
+import { sourceWarnings } from '../health';
 
 test.each([
   ['01/12 em 2025', 2025, 1, 12],
@@ -92,7 +93,10 @@ describeRecorded("the FNS, on Goiânia's 2025", () => {
   test('a closed year with no payment stays unknown, and is never a zero', async () => {
     const { failure, warnings } = await ingest(2024);
     expect(failure).toBeUndefined();
-    expect(warnings).toEqual([expect.stringMatching(/no payment for the whole of 2024/)]);
+    expect(warnings).toEqual([expect.stringContaining('no payment for the whole year')]);
+    expect(await sourceWarnings(app.db, app.services.clock())).toEqual([
+      `fns ${GOIANIA.id}. 2024: ${warnings[0]}`,
+    ]);
     const member = await app.addOrganization(GOIANIA);
     const summary = await member.get(
       '/transfers/summary?fund=health&from=2024-01-01&to=2024-12-31',

@@ -115,9 +115,7 @@ export async function readFns(town: Town, context: ReadContext): Promise<FnsRead
   }
   if (transfers.length + withheld.length === 0 && mustHavePayments(town, context)) {
     // The fund is listed and the totals agree, so the source works; the zero is still not believed.
-    const warnings = [
-      `The FNS lists no payment for the whole of ${context.year}; it stays unknown`,
-    ];
+    const warnings = ['The FNS lists no payment for the whole year, which stays unknown'];
     return { transfers, withheld, dataUpTo, warnings, unknown: true };
   }
   for (const transfer of transfers) {
