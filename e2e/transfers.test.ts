@@ -45,14 +45,14 @@ describeInBrowser('transfers', site => {
 
     // What a credit is: the tab, the search box, and typing.
     await openTab(page);
-    await shown(page, 'Este período ainda não foi lido').waitFor();
+    await shown(page, 'Ainda não há dados deste período').waitFor();
     await page.getByLabel('Buscar repasse').fill('42.312.835,19');
     await tap(page, /Hospitais e exames/);
     await shown(page, 'R$ 43.717.883,01').waitFor();
     await shown(page, '2025OB000434').waitFor();
 
     await page.goto('/app/transfers');
-    await shown(page, 'Este período ainda não foi lido').waitFor();
+    await shown(page, 'Ainda não há dados deste período').waitFor();
     while (!(await page.getByText('2025', { exact: true }).count())) {
       await tap(page, 'Período anterior');
     }

@@ -47,7 +47,7 @@ export const transfers = defineWording({
     },
     gaps: {
       title: 'Faltam dados',
-      message: 'Ainda não lemos, e por isso não somamos: {{missing}}.',
+      message: 'Ainda sem dados neste período, e fora da soma: {{missing}}.',
     },
     flag: {
       folded_one: '{{count}} parcela pede atenção',
@@ -76,7 +76,7 @@ export const transfers = defineWording({
       withheldCaption: 'Descontadas por inteiro na origem',
     },
     empty: {
-      unread: 'Este período ainda não foi lido',
+      unread: 'Ainda não há dados deste período',
       unreadHint:
         'Ainda não sabemos o que foi pago. As fontes oficiais são lidas todos os dias; volte mais tarde.',
       unpaid: 'Nada foi pago neste período',
@@ -161,7 +161,7 @@ export const transfers = defineWording({
     },
     gaps: {
       title: 'Some data is missing',
-      message: 'Not read yet, and so not counted: {{missing}}.',
+      message: 'No data yet for this period, and so not counted: {{missing}}.',
     },
     flag: {
       folded_one: '{{count}} instalment needs attention',
@@ -190,7 +190,7 @@ export const transfers = defineWording({
       withheldCaption: 'Withheld whole at the source',
     },
     empty: {
-      unread: 'This period has not been read yet',
+      unread: 'No data for this period yet',
       unreadHint:
         'We do not know yet what was paid. The official sources are read daily; come back later.',
       unpaid: 'Nothing was paid in this period',

@@ -45,7 +45,7 @@ export const transfersPart: StandInPart = ({ serve, me, today }) => {
     }),
   );
   const reads = sourcesOf({}).flatMap(sourceId =>
-    historyYears(today).map(year => ({ sourceId, year, readOn: today })),
+    historyYears(today).map(year => ({ sourceId, year, upTo: today })),
   );
   const coverageOf = filter => new Coverage(sourcesOf(filter), reads, today);
   const choiceOf = ({ programId, program, fund }) => ({ programId, program, fund });

@@ -1,17 +1,11 @@
-import {
-  BRASILIA_TIME_ZONE,
-  type Day,
-  dayIn,
-  makeDay,
-  syncStateAt,
-  yearOf,
-} from '@monitor-fiscal/domain';
+import { BRASILIA_TIME_ZONE, type Day, makeDay, syncStateAt, yearOf } from '@monitor-fiscal/domain';
 import {
   byMissingAmount,
   firstYearJudged,
   flagInstalments,
   type InstalmentFlag,
 } from '@monitor-fiscal/domain/instalments';
+import { lastDayCovered } from '@monitor-fiscal/domain/transfers';
 import { sql } from 'kysely';
 import type { Db } from './transaction';
 
@@ -71,8 +65,7 @@ export async function readInstalmentFlags(
       if (readAt === null) {
         return [];
       }
-      const readOn = dayIn(BRASILIA_TIME_ZONE, new Date(readAt));
-      const upTo = dataUpTo !== null && dataUpTo < readOn ? dataUpTo : readOn;
+      const upTo = lastDayCovered(readAt, dataUpTo, BRASILIA_TIME_ZONE);
       const isFresh = [sync, { ...sync, lastSuccessAt: readAt }].every(
         each => syncStateAt(now, each) === 'ok',
       );

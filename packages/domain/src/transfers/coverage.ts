@@ -1,13 +1,19 @@
-import { type Day, MODULE_SOURCES, yearOf } from '../core';
+import { type Day, dayIn, type Instant, MODULE_SOURCES, yearOf } from '../core';
 import { FUNDS, type TransferFilter } from './filter';
 import { type DayRange, earliest, yearRange } from './periods';
 import type { Gaps, TransferSource } from './schemas';
 
-/** One year of one source that is held, and the day it was last read. */
+/** One year of one source that is held, and the last day that its reading speaks for. */
 export interface YearRead {
   sourceId: TransferSource;
   year: number;
-  readOn: Day;
+  upTo: Day;
+}
+
+/** A source that is behind its own books says nothing of the days after its cut-off. */
+export function lastDayCovered(readAt: Instant, cutOff: Day | null, timeZone: string): Day {
+  const readOn = dayIn(timeZone, new Date(readAt));
+  return earliest(readOn, cutOff ?? readOn);
 }
 
 const ONLY_SOURCE = { school: 'fnde', shared_tax: 'fundeb' } as const;
@@ -42,10 +48,10 @@ export class Coverage {
     return Array.from({ length }, (_, index) => yearOf(from) + index);
   }
 
-  /** A reading made before the range began says nothing about it. */
+  /** A reading that ends before the range begins says nothing about it. */
   private readOf(sourceId: TransferSource, year: number, { from }: { from: Day }) {
     return this.reads.find(
-      read => read.sourceId === sourceId && read.year === year && read.readOn >= from,
+      read => read.sourceId === sourceId && read.year === year && read.upTo >= from,
     );
   }
 
@@ -58,11 +64,6 @@ export class Coverage {
       .filter(gap => gap.years.length > 0);
   }
 
-  knowsAnyOf(range: DayRange): boolean {
-    const years = this.yearsOf(range);
-    return this.sources.some(source => years.some(year => this.readOf(source, year, range)));
-  }
-
   knowsAllOf(range: DayRange): boolean {
     return range.from <= this.today && this.gaps(range).length === 0;
   }
@@ -72,7 +73,7 @@ export class Coverage {
     const cutOffs = this.yearsOf(range).flatMap(year =>
       this.sources.flatMap(source => {
         const read = this.readOf(source, year, range);
-        return read && read.readOn < yearRange(year).to ? [read.readOn] : [];
+        return read && read.upTo < yearRange(year).to ? [read.upTo] : [];
       }),
     );
     return earliest(range.to, this.today, ...cutOffs);

@@ -12,7 +12,9 @@ export function gapsSentence(gaps: Gaps): string | null {
   const span = (years: number[]) =>
     years.length > 6 ? `anos entre ${years[0]} e ${years[years.length - 1]}` : joined(years);
   const missing = gaps.map(gap => `${TRANSFER_SOURCE_NAMES[gap.sourceId].pt}, ${span(gap.years)}`);
-  return gaps.length > 0 ? `Ainda sem consulta, e fora do total: ${missing.join('; ')}.` : null;
+  return gaps.length > 0
+    ? `Ainda sem dados neste período, e fora do total: ${missing.join('; ')}.`
+    : null;
 }
 
 function releaseLine(transfer: FullTransfer): string {

@@ -57,7 +57,7 @@ export function layOutProgramYear(
   const days = payments.map(({ date, amountCents }) => ({ date, cents: amountCents }));
   return {
     year,
-    paidCents: coverage.knowsAnyOf(range) ? totalWithin(days, range) : null,
+    paidCents: coverage.knowsAllOf(range) ? totalWithin(days, range) : null,
     comparison: compareWithYearBefore(range, days, days, coverage),
     instalments: instalments.sort((a, b) => (b.count ?? 0) - (a.count ?? 0) || a.number - b.number),
     paidInOtherYearsCents: totalOf(own.filter(payment => yearOf(payment.date) !== year)),

@@ -101,7 +101,7 @@ export type Gaps = z.infer<typeof gapsSchema>;
 export const transfersSummarySchema = z.object({
   from: daySchema,
   to: daySchema,
-  /** Null when none of the period was read. With `gaps`, it is the part that was. */
+  /** With `gaps`, it is the part that is known, or null if that part has no transfer. */
   totalCents: knownCents,
   count: z.int(),
   gaps: gapsSchema,

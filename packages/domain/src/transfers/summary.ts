@@ -90,7 +90,7 @@ function monthsOf(
     const monthBefore = shiftMonth(month, -12);
     const from = latest(firstDayOf(month), range.from);
     const before = firstDayOf(monthBefore);
-    const cents = paid.get(month) ?? (coverage.knowsAnyOf({ from, to: from }) ? 0 : null);
+    const cents = paid.get(month) ?? (coverage.knowsAllOf({ from, to: from }) ? 0 : null);
     const comparable =
       cents === null
         ? coverage.knowsAllOf({ from: before, to: before })
@@ -127,7 +127,7 @@ export function summarizeTransfers(
   const count = sumCents(programs, program => program.count);
   return {
     ...range,
-    totalCents: count > 0 || coverage.knowsAnyOf(range) ? sumCents(days, day => day.cents) : null,
+    totalCents: count > 0 || coverage.knowsAllOf(range) ? sumCents(days, day => day.cents) : null,
     count,
     gaps: coverage.gaps(range),
     comparison: compareWithYearBefore(range, days, daysBefore, coverage),

@@ -35,6 +35,6 @@ test('a period that was not read says so, and shows no zero', async () => {
     programs: [],
   }));
   await press('Período anterior');
-  expect(await screen.findByText('Este período ainda não foi lido')).toBeTruthy();
+  expect(await screen.findByText('Ainda não há dados deste período')).toBeTruthy();
   expect(screen.queryByText(/0,00/)).toBeNull();
 });

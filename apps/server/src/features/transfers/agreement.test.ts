@@ -63,7 +63,7 @@ beforeAll(async () => {
   app = await startInstallation();
   member = await app.addOrganization(town);
   rows = await addTransfers(app, town, fc.sample(row, { numRuns: 300, seed: 3 }));
-  await markYearsRead(app, town, ['fns', 'fnde', 'fundeb'], [2024, 2025, 2026, 2027]);
+  await markYearsRead(app, town, ['fns', 'fnde', 'fundeb'], [2022, 2023, 2024, 2025, 2026, 2027]);
 });
 afterAll(() => app.close());
 

@@ -1,6 +1,6 @@
-import { dayIn } from '@monitor-fiscal/domain';
 import {
   Coverage,
+  lastDayCovered,
   sourcesOf,
   type TransferFilter,
   type TransferSource,
@@ -12,15 +12,20 @@ import type { MemberContext } from '../route';
 export async function readCoverage({ db, viewer, today }: MemberContext) {
   const { id, timeZone } = viewer.municipality;
   const slices = await db
-    .selectFrom('sourceSlices')
-    .select(['sourceId', 'year', 'readAt', 'partial'])
-    .where('municipalityId', '=', id)
-    .where(sql<SqlBool>`source_id in ('fns', 'fnde', 'fundeb')`)
+    .selectFrom('sourceSlices as slice')
+    .leftJoin('sourceSyncs as sync', join =>
+      join
+        .onRef('sync.municipalityId', '=', 'slice.municipalityId')
+        .onRef('sync.sourceId', '=', 'slice.sourceId'),
+    )
+    .select(['slice.sourceId', 'year', 'readAt', 'partial', 'dataUpTo'])
+    .where('slice.municipalityId', '=', id)
+    .where(sql<SqlBool>`slice.source_id in ('fns', 'fnde', 'fundeb')`)
     .$narrowType<{ sourceId: TransferSource }>()
     .execute();
-  const reads = slices.map(({ readAt, ...slice }) => ({
+  const reads = slices.map(({ readAt, dataUpTo, ...slice }) => ({
     ...slice,
-    readOn: dayIn(timeZone, new Date(readAt)),
+    upTo: lastDayCovered(readAt, dataUpTo, timeZone),
   }));
   return (filter: TransferFilter) => {
     const held = filter.scope === 'school' ? reads.filter(read => !read.partial) : reads;

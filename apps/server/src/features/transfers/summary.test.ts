@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startInstallation, townOf } from '../../../testing/installation';
 import { addTransfers, markYearsRead } from '../../../testing/transferRows';
+import { recordAttempt } from '../../ingestion/syncState';
 import { readTransfersOverview } from './overview';
 
 let app;
@@ -26,6 +27,7 @@ async function townWith(rows, ...readings) {
     now: app.services.clock(),
   };
   return {
+    town,
     read: async path => (await member.get(path)).body,
     overview: () =>
       app.services.database.asMember(tenant, 'read', db =>
@@ -60,6 +62,14 @@ test('a year that was not read is unknown, and one that was read can be zero', a
   expect((await read(year('health', 2025))).comparison).toBeNull();
 });
 
+test('a period that is only partly read is never a zero', async () => {
+  const { read } = await townWith(HEALTH, [['fns', 'fnde'], [2023]]);
+  const twoYears = await read('/transfers/summary?fund=health&from=2023-07-01&to=2024-06-30');
+  expect(twoYears).toMatchObject({ totalCents: null, gaps: [{ sourceId: 'fns', years: [2024] }] });
+  const oneSourceOfTwo = await read(year('education', 2023));
+  expect([oneSourceOfTwo.totalCents, oneSourceOfTwo.months[0].cents]).toEqual([null, null]);
+});
+
 test('the months after the last reading are unknown, and are not compared', async () => {
   const { read, overview } = await townWith(HEALTH, [
     ['fns'],
@@ -70,6 +80,22 @@ test('the months after the last reading are unknown, and are not compared', asyn
   expect(comparison.through).toBe('2026-01-20');
   expect(months.slice(0, 3).map(month => month.cents)).toEqual([150, null, null]);
   expect((await overview()).last30Days.health).toBeNull();
+});
+
+test("the days after a source's own cut-off are unknown, however lately it was read", async () => {
+  const { town, read, overview } = await townWith(HEALTH, [['fns'], [2025, 2026]]);
+  await recordAttempt(app.db, {
+    municipalityId: town.id,
+    sourceId: 'fns',
+    at: app.services.clock().toISOString(),
+    succeeded: true,
+    message: '',
+    dataUpTo: '2026-02-26',
+  });
+  const { comparison, months } = await read(year('health', 2026));
+  expect(comparison.through).toBe('2026-02-26');
+  expect(months.slice(0, 3).map(month => month.cents)).toEqual([150, 0, null]);
+  expect((await overview()).thisMonth.health).toBeNull();
 });
 
 test('a year with one source is not set against a year with two', async () => {

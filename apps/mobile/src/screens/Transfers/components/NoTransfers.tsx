@@ -22,18 +22,12 @@ export function NoTransfers({ view, q, summary, onChange, onSearch }: Props) {
       <Skeleton cards={1} />
     );
   }
-  const { totalCents, gaps } = summary.data;
-  if (totalCents === null) {
-    return (
-      <NothingHere icon="timer-sand" title={t('empty.unread')} message={t('empty.unreadHint')} />
-    );
-  }
   const wayOut = q
     ? { label: t('empty.clearSearch'), onPress: () => onSearch('') }
     : { label: t('filter.clear'), onPress: () => onChange(UNNARROWED) };
   return (
     <>
-      <GapsNotice gaps={gaps} />
+      <GapsNotice gaps={summary.data.gaps} />
       {q || isNarrowed(view) ? (
         <NothingHere
           icon="magnify"
@@ -41,6 +35,8 @@ export function NoTransfers({ view, q, summary, onChange, onSearch }: Props) {
           message={t(q ? 'empty.searchHint' : 'empty.filterHint')}
           action={wayOut}
         />
+      ) : summary.data.totalCents === null ? (
+        <NothingHere icon="timer-sand" title={t('empty.unread')} message={t('empty.unreadHint')} />
       ) : (
         <NothingHere icon="cash-remove" title={t('empty.unpaid')} message={t('empty.unpaidHint')} />
       )}
