@@ -3,15 +3,13 @@ import type { Coverage } from './coverage';
 import { programName } from './glossary/programs';
 import type { DayRange } from './periods';
 import type { Gaps, TransferNotice, FullTransfer } from './schemas';
-import { rangeText, townText, TRANSFER_SOURCE_NAMES, whenText } from './wording';
-
-const joined = (items: (string | number)[]) => items.join(', ').replace(/, ([^,]*)$/, ' e $1');
+import { joined, rangeText, townText, TRANSFER_SOURCE_NAMES, whenText, yearsText } from './wording';
 
 /** Says, in an exported document, which sources and years its figures lack. */
 export function gapsSentence(gaps: Gaps): string | null {
-  const span = (years: number[]) =>
-    years.length > 6 ? `anos entre ${years[0]} e ${years[years.length - 1]}` : joined(years);
-  const missing = gaps.map(gap => `${TRANSFER_SOURCE_NAMES[gap.sourceId].pt}, ${span(gap.years)}`);
+  const missing = gaps.map(
+    gap => `${TRANSFER_SOURCE_NAMES[gap.sourceId].pt}, ${yearsText(gap.years, 'pt')}`,
+  );
   return gaps.length > 0
     ? `Ainda sem dados neste período, e fora do total: ${missing.join('; ')}.`
     : null;
@@ -50,7 +48,7 @@ export function draftNotice(
     releases.map(releaseLine).join('\n'),
     `Total: ${formatBrl(totalCents)}`,
     `Esta notificação abrange apenas os repasses de saúde e educação publicados por: ` +
-      `${joined(sources)}. Do Fundeb, inclui só a complementação da União. Os valores são ` +
+      `${joined(sources, 'pt')}. Do Fundeb, inclui só a complementação da União. Os valores são ` +
       'líquidos, e as datas são as de emissão das ordens bancárias.',
     gapsSentence(gaps),
     `${town.name}, ${formatBrazilianDay(coverage.today)}.`,

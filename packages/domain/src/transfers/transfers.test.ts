@@ -3,7 +3,7 @@ import { programName, programPurpose } from './glossary/programs';
 import { calendarPeriod, rangeOf, stepPeriod, yearEarlier } from './periods';
 import { interpretSearch } from './search';
 import { chartBars, programShares } from './summary';
-import { instalmentText, tenDaysText } from './wording';
+import { instalmentText, tenDaysText, yearsText } from './wording';
 
 test.each(['48.312,50', '48312,5', 'R$ 48.312,50', '48312.50', '-48.312,50', '48.312,50 C'])(
   '%s is searched as an amount and nothing else',
@@ -75,4 +75,13 @@ test('instalments and ten-day periods read as words', () => {
     'Parcela 10',
   ]);
   expect(tenDaysText('2026-02-28', 3, 'pt')).toBe('21 a 28 de fevereiro de 2026');
+});
+
+test.each([
+  [[2026], '2026'],
+  [[2025, 2026], '2025 e 2026'],
+  [[2022, 2023, 2024, 2026], '2022 a 2024 e 2026'],
+  [[2020, 2022, 2023, 2025, 2026, 2027], '2020, 2022, 2023 e 2025 a 2027'],
+])('the years %j read as "%s"', (years, text) => {
+  expect(yearsText(years, 'pt')).toBe(text);
 });

@@ -40,6 +40,23 @@ export const SCOPE_NAMES: Record<TransferScope, Bilingual> = {
   shared_tax: { pt: 'Fundeb vindo de impostos', en: 'Fundeb from shared taxes' },
 };
 
+/** `a, b e c` */
+export const joined = (items: string[], language: Language): string =>
+  items.join(', ').replace(/, ([^,]*)$/, { pt: ' e $1', en: ' and $1' }[language]);
+
+/** `2022 a 2024 e 2026`, from years in rising order. */
+export function yearsText(years: number[], language: Language): string {
+  const runs: number[][] = [];
+  years.forEach((year, index) =>
+    years[index - 1] === year - 1 ? runs[runs.length - 1]?.push(year) : runs.push([year]),
+  );
+  const to = { pt: 'a', en: 'to' }[language];
+  const spans = runs.flatMap(run =>
+    run.length > 2 ? `${run[0]} ${to} ${run[run.length - 1]}` : run.map(String),
+  );
+  return joined(spans, language);
+}
+
 const LOCALES = { pt: ptBR, en: enUS };
 
 export const formatMonth = (month: Month, pattern: string, language: Language): string =>
