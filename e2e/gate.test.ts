@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { DEMO_TOWN } from '../apps/server/src/demo/world';
 import { ROUTES } from '../apps/server/src/features/routes';
 import { signInAs, withPassword } from '../apps/server/testing/accounts';
+import { see, shown, tap } from './harness/gestures';
 import { describeInBrowser } from './harness/suite';
 
 const INACTIVE = 'Assinatura inativa, fale com o seu administrador';
@@ -13,9 +14,6 @@ const DATA_PATHS = ROUTES.filter(
   ({ endpoint }) => (endpoint.access ?? 'subscribed') === 'subscribed',
 ).map(({ endpoint }) => endpoint.path.split('/')[1]);
 
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
-const see = (page, text) => shown(page, text).first().waitFor();
-const tap = (page, name) => page.getByRole('button', { name }).first().click();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const seeFigures = page => see(page, /R\$/);
 const storedReadings = page => page.evaluate('localStorage.getItem("readings") ?? ""');
@@ -85,6 +83,18 @@ describeInBrowser('the subscription gate', site => {
     await moveEndTo(-3);
     await comeBackToApp(page);
     await see(page, 'restam 13 dias');
+  });
+
+  test('refreshing shows that grace began, and then that it was renewed', async () => {
+    const { member, moveEndTo } = await organization(100);
+    const page = await signInAndCache(member);
+    await moveEndTo(-3);
+    await tap(page, 'Atualizar');
+    await see(page, 'restam 13 dias');
+    await moveEndTo(365);
+    await tap(page, 'Atualizar');
+    await shown(page, 'restam 13 dias').waitFor({ state: 'hidden' });
+    expect(page.errors).toEqual([]);
   });
 
   test('while inactive, neither the back button nor a deep link shows or asks for data', async () => {

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { reloadShownReadings } from '../api/queryClient';
 import type { Reading } from '../hooks/useReading';
 import { usePlace, useStage } from '../navigation/context';
+import { checkStandingQuietly } from '../session/standing';
 import { OfflineStrip, ScrollingBanners } from './Banners';
 import type { IconActionProps } from './Buttons';
 import { styles } from './PageFrame.styles';
@@ -24,9 +25,11 @@ export interface FrameProps<Data = unknown> extends HeaderProps {
   floating?: ReactNode;
 }
 
-/** Refreshes everything on screen, not only the page's main reading. */
-const refreshPage = (reading: Reading<unknown>) =>
-  Promise.all([reading.refresh(), reloadShownReadings()]);
+/** Refreshes everything on screen, the subscription's banner included. */
+function refreshPage(reading: Reading<unknown>) {
+  checkStandingQuietly();
+  return Promise.all([reading.refresh(), reloadShownReadings()]);
+}
 
 export function PageFrame(props: FrameProps & { children: ReactNode }) {
   const { title, actions = [], reading, footer, floating, children } = props;
