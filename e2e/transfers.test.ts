@@ -6,10 +6,10 @@ import { withPassword } from '../apps/server/testing/accounts';
 import { townOf } from '../apps/server/testing/installation';
 import { hasRecordings, startReplay } from '../apps/server/testing/recordings';
 import { queryOf, spreadsheetCents } from '../apps/server/testing/transferRows';
+import { tap } from './harness/gestures';
 import { describeInBrowser } from './harness/suite';
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
-const tap = (page, name) => page.getByRole('button', { name }).first().click();
 const openTab = page => page.getByRole('tab', { name: 'Repasses' }).click();
 
 describeInBrowser('transfers', site => {

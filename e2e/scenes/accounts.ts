@@ -1,9 +1,9 @@
 import { shiftDay } from '@monitor-fiscal/domain';
+import { tap } from '../harness/gestures';
 import type { Scene } from '../harness/scene';
 
 const see = text => page => page.getByText(text).first().waitFor();
 const onHome = text => page => Promise.all([see(text)(page), see('Pede atenção')(page)]);
-const tap = (page, name) => page.getByRole('button', { name }).first().click();
 const TOKEN = 'ab12'.repeat(12);
 
 /** Shows a state that the demo has no sign-in for, by editing the answer to /me. */

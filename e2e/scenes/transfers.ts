@@ -1,28 +1,27 @@
+import { see, tap } from '../harness/gestures';
 import type { Scene } from '../harness/scene';
 
-const shows = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
-const tap = (page, name) => page.getByRole('button', { name }).first().click();
 const search = (page, text) => page.getByLabel('Buscar repasse').fill(text);
 
 async function scrollTo(page, text) {
-  await shows(page, text);
+  await see(page, text);
   const target = page.getByText(text).filter({ visible: true }).first();
   await target.evaluate(element => element.scrollIntoView());
 }
 
 /** Opens a sheet, and lets it finish rising. */
 async function openSheet(page, button, text) {
-  await shows(page, 'Total do período');
+  await see(page, 'Total do período');
   await tap(page, button);
-  await shows(page, text);
+  await see(page, text);
   await page.waitForTimeout(600);
 }
 
 async function openDetail(page) {
   await search(page, 'teto mac');
-  await shows(page, /somando/);
+  await see(page, /somando/);
   await tap(page, /Teto MAC/);
-  await shows(page, 'Valor bruto');
+  await see(page, 'Valor bruto');
 }
 
 const path = 'transfers';
@@ -30,7 +29,7 @@ const lastYear = new Date().getFullYear() - 1;
 const meals = `transfers/programs/fnde%3Apnae?year=${lastYear}`;
 
 export const scenes: Scene[] = [
-  { name: 'transfers-health', path, reach: page => shows(page, 'Por programa') },
+  { name: 'transfers-health', path, reach: page => see(page, 'Por programa') },
   {
     name: 'transfers-shares',
     path,
@@ -39,7 +38,7 @@ export const scenes: Scene[] = [
   {
     name: 'transfers-month',
     path: 'transfers?fund=health&period=month',
-    reach: page => shows(page, /Voltar para/),
+    reach: page => see(page, /Voltar para/),
   },
   {
     name: 'transfers-education-list',
@@ -60,7 +59,7 @@ export const scenes: Scene[] = [
     name: 'transfers-program-short',
     async reach(page) {
       await tap(page, /veio menor/);
-      await shows(page, /Comparamos com/);
+      await see(page, /Comparamos com/);
     },
   },
   {
@@ -73,7 +72,7 @@ export const scenes: Scene[] = [
         json.items = json.items.map(sync => ({ ...sync, state: 'stale', lastSuccessAt }));
         await route.fulfill({ json });
       }),
-    reach: page => shows(page, /Fundo Nacional de Saúde.*às/),
+    reach: page => see(page, /Fundo Nacional de Saúde.*às/),
   },
   { name: 'transfers-filter', path, reach: page => openSheet(page, 'Filtrar', 'Valor mínimo') },
   {
@@ -91,18 +90,18 @@ export const scenes: Scene[] = [
   {
     name: 'transfers-search',
     path,
-    reach: page => search(page, 'merenda').then(() => shows(page, /somando/)),
+    reach: page => search(page, 'merenda').then(() => see(page, /somando/)),
   },
   {
     name: 'transfers-no-match',
     path,
-    reach: page => search(page, '1,23').then(() => shows(page, 'Nenhum repasse encontrado')),
+    reach: page => search(page, '1,23').then(() => see(page, 'Nenhum repasse encontrado')),
   },
   { name: 'transfers-detail', path, reach: openDetail },
-  { name: 'transfers-program', path: meals, reach: page => shows(page, /Parcelas de/) },
+  { name: 'transfers-program', path: meals, reach: page => see(page, /Parcelas de/) },
   {
     name: 'transfers-notice',
     path: 'transfers/notice',
-    reach: page => shows(page, /Rascunho|Não encontramos/),
+    reach: page => see(page, /Rascunho|Não encontramos/),
   },
 ];
