@@ -49,6 +49,19 @@ test("a query that forgets its WHERE still sees nothing of another town's", asyn
   }
 });
 
+test('a read that commits with its statement still runs as its tenant, and allows no second', async () => {
+  const once = (tenant, work) => database.asMember(tenant, 'oneRead', work);
+  const count = db => countIn(db, 'transfers');
+  const all = await database.asMember(resident, 'read', count);
+  const tenants = Array.from({ length: 40 }, (_, index) => (index % 2 ? stranger : resident));
+  expect(await Promise.all(tenants.map(tenant => once(tenant, count)))).toEqual(
+    tenants.map(tenant => (tenant === resident ? all : 0)),
+  );
+  await expect(once(stranger, db => count(db).then(() => count(db)))).rejects.toThrow('has ended');
+  await expect(once(resident, db => countIn(db, 'sessions'))).rejects.toThrow('permission denied');
+  expect(await once(resident, count)).toBe(all);
+});
+
 test('a member can neither change official records nor read sessions', async () => {
   const attempt = statement => database.asMember(resident, 'write', db => statement.execute(db));
   await expect(attempt(sql`delete from transfers`)).rejects.toThrow('permission denied');

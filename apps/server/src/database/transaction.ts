@@ -57,8 +57,11 @@ export function queryBuilderOn(query: Connection['query']): Db {
 }
 
 /** A read sees one snapshot, so a total and its rows agree even while ingestion commits. */
-const BEGIN = { read: 'begin isolation level repeatable read, read only', write: 'begin' };
+const BEGIN_READ = 'begin isolation level repeatable read, read only';
+/** `oneRead` allows a single statement, and so makes a single trip: its commit goes with it. */
+const BEGIN = { read: BEGIN_READ, oneRead: BEGIN_READ, write: 'begin' };
 export type TransactionMode = keyof typeof BEGIN;
+type End = 'commit' | 'rollback';
 
 /** Runs `work` in a transaction that starts with the statements in `setUp`. */
 export async function inTransaction<T>(
@@ -70,28 +73,32 @@ export async function inTransaction<T>(
   const connection = await pool.acquire();
   const opened = connection.query(`${BEGIN[mode]}; ${setUp}`);
   opened.catch(() => undefined);
-  let ended = false;
+  let ending: Promise<unknown> | undefined;
   let failure: unknown;
+  const sendEnd = (command: End) => (ending ??= connection.query(command));
 
   const db = queryBuilderOn(async (text, values) => {
     if (mode === 'write') {
       await opened;
     }
-    if (ended) {
+    if (ending) {
       throw new Error('This transaction has ended');
     }
     try {
+      const sent = connection.query(text, values);
+      if (mode === 'oneRead') {
+        sendEnd('commit').catch(() => undefined);
+      }
       // A read travels right behind the set-up, but its rows are used only if that succeeded.
-      return (await Promise.all([opened, connection.query(text, values)]))[1];
+      return (await Promise.all([opened, sent]))[1];
     } catch (error) {
       failure ??= error;
       throw error;
     }
   });
 
-  function end(command: 'commit' | 'rollback') {
-    ended = true;
-    const sent = connection.query(command);
+  function end(command: End) {
+    const sent = sendEnd(command);
     if (mode === 'write') {
       return sent.finally(connection.release);
     }

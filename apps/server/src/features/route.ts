@@ -1,7 +1,7 @@
 import type { Day, Endpoint, ParsedRequest, ReplyOf } from '@monitor-fiscal/domain';
 import type { Database } from '../database/database';
 import type { JsonText } from '../database/json';
-import type { Db } from '../database/transaction';
+import type { Db, TransactionMode } from '../database/transaction';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { tenantOf, type Viewer } from './accounts/viewer';
@@ -55,8 +55,8 @@ const inputOf = <E extends Endpoint>({ params, query, body }: AdmittedRequest) =
 export function memberRoute<E extends Endpoint>(
   endpoint: E,
   handler: (context: MemberContext & ParsedRequest<E>) => Promise<Result<E>>,
+  mode: TransactionMode = endpoint.method === 'GET' ? 'read' : 'write',
 ): Route {
-  const mode = endpoint.method === 'GET' ? 'read' : 'write';
   return {
     endpoint,
     handle(request, { database }) {

@@ -23,8 +23,8 @@ import { readTransferDetail, readFullTransfers } from './records';
 import { readMoneyApart, readProgramTotals, readTransfersSummary } from './summary';
 
 export const transfersRoutes: Route[] = [
-  memberRoute(listTransfers, context => readTransferPage(context, context.query)),
-  memberRoute(getTransfer, context => readTransferDetail(context, context.params.id)),
+  memberRoute(listTransfers, context => readTransferPage(context, context.query), 'oneRead'),
+  memberRoute(getTransfer, context => readTransferDetail(context, context.params.id), 'oneRead'),
   memberRoute(getTransfersSummary, context => readTransfersSummary(context, context.query)),
   memberRoute(getMoneyApart, context => readMoneyApart(context, context.query)),
 
