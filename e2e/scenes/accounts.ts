@@ -88,7 +88,7 @@ export const scenes: Scene[] = [
     ),
     reach: onHome('A assinatura vence em'),
   },
-  { name: 'gate-grace-admin', as: 'grace', reach: onHome('Pedir renovação') },
+  { name: 'gate-grace-admin', as: 'grace', reach: onHome('Toque para pedir a renovação') },
   {
     name: 'gate-grace-member',
     as: 'grace',

@@ -64,7 +64,7 @@ export const scenes: Scene[] = [
   {
     name: 'home-term',
     async reach(page) {
-      await press(page, 'O que significa: Empenhado');
+      await press(page, 'O que significa “Empenhado”?');
       await page.getByText('Entendi').waitFor();
     },
   },

@@ -30,7 +30,7 @@ const WORST_FIRST = ['failing', 'stale', 'not_read'] as const;
 /** One banner however many of the module's sources are behind. */
 function SourceBanner({ sources }: { sources: readonly SourceId[] }) {
   const { t } = useTranslation('sources');
-  const { moment, sourceName } = useFormats();
+  const { when, sourceName } = useFormats();
   const states = useSources().data?.items ?? [];
   const behind = states.filter(sync => sources.includes(sync.sourceId) && sync.state !== 'ok');
   const worst = WORST_FIRST.find(state => behind.some(sync => sync.state === state));
@@ -39,7 +39,7 @@ function SourceBanner({ sources }: { sources: readonly SourceId[] }) {
   }
   const lines = behind.map(({ sourceId, lastSuccessAt }) =>
     lastSuccessAt
-      ? t('lastRead', { source: sourceName(sourceId), time: moment(lastSuccessAt) })
+      ? t('lastRead', { source: sourceName(sourceId), time: when(lastSuccessAt) })
       : t('neverRead', { source: sourceName(sourceId) }),
   );
   return (

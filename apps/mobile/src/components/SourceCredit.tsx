@@ -5,10 +5,10 @@ import { AppText } from './AppText';
 
 export function SourceCredit({ sources }: { sources: readonly SourceId[] }) {
   const { t } = useTranslation('sources');
-  const { sourceName } = useFormats();
+  const { list, sourceName } = useFormats();
   return (
     <AppText variant="caption" tone="muted">
-      {t('credit', { sources: sources.map(sourceName).join(', ') })}
+      {t('credit', { count: sources.length, sources: list(sources.map(sourceName)) })}
     </AppText>
   );
 }

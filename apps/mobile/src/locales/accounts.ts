@@ -19,7 +19,7 @@ export const accounts = defineWording({
     },
     forgot: {
       title: 'Esqueci minha senha',
-      subtitle: 'Enviamos um link para você criar outra.',
+      subtitle: 'Você recebe por e-mail um link para criar outra.',
       email: 'E-mail da sua conta',
       send: 'Enviar link',
       sentTitle: 'Confira seu e-mail',

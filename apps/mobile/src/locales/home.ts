@@ -40,7 +40,7 @@ export const home = defineWording({
       result: 'resultado do ano, até {{month}}',
       revenue: 'Receitas',
       expense: 'Despesas',
-      missing: 'Ficam de fora, por falta de dados: {{months}}.',
+      missing: 'Não inclui {{months}}, por falta de dados.',
       term: 'Despesas liquidadas',
       explanation: 'São as despesas cujo bem ou serviço já foi entregue e conferido, pagas ou não.',
     },

@@ -31,12 +31,34 @@ test('zero and a million take the plural in Portuguese', () => {
 });
 
 test.each([
-  ['pt', ['ontem às 23:30', '31 de dezembro de 2026', '1.234,5%', '—']],
-  ['en', ['yesterday at 23:30', '31 December 2026', '1,234.5%', '—']],
+  [
+    'pt',
+    [
+      'ontem às 23:30',
+      'em 02/01/2027 às 23:30',
+      '1º de janeiro',
+      '31 de dezembro de 2026',
+      '1.234,5%',
+      '—',
+    ],
+  ],
+  [
+    'en',
+    [
+      'yesterday at 23:30',
+      'on 2 Jan 2027 at 23:30',
+      '1 January',
+      '31 December 2026',
+      '1,234.5%',
+      '—',
+    ],
+  ],
 ])("dates are the town's own, in %s", (language, expected) => {
   const formats = formatsFor(language, '2027-01-06', 'America/Rio_Branco');
   expect([
     formats.moment('2027-01-06T04:30:00Z'),
+    formats.when('2027-01-03T04:30:00Z'),
+    formats.dayHeading('2027-01-01'),
     formats.dayHeading('2026-12-31'),
     formats.percent(1234.5),
     formats.percent(null),

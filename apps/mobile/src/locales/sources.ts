@@ -25,9 +25,10 @@ export const sources = defineWording({
       failing: 'Não estamos conseguindo ler a fonte oficial.',
       not_read: 'Ainda faltam dados nesta tela.',
     },
-    lastRead: '{{source}}: última leitura {{time}}.',
+    lastRead: '{{source}}: lida pela última vez {{time}}.',
     neverRead: '{{source}}: ainda sem leitura.',
-    credit: 'Fonte: {{sources}}',
+    credit_one: 'Fonte: {{sources}}',
+    credit_other: 'Fontes: {{sources}}',
   },
   en: {
     name: {
@@ -51,6 +52,7 @@ export const sources = defineWording({
     },
     lastRead: '{{source}}: last read {{time}}.',
     neverRead: '{{source}}: not read yet.',
-    credit: 'Source: {{sources}}',
+    credit_one: 'Source: {{sources}}',
+    credit_other: 'Sources: {{sources}}',
   },
 });

@@ -7,6 +7,7 @@ import {
   formatBrazilianDay,
   formatDecimal,
   type Instant,
+  joined,
   type Language,
   type Month,
   monthOf,
@@ -34,7 +35,8 @@ export const capitalised = (text: string): string => text.charAt(0).toUpperCase(
 export function formatsFor(language: Language, today: Day, timeZone: string) {
   const t = i18n.getFixedT(language, ['common', 'sources']);
   const { locale, ...patterns } = CALENDARS[language];
-  const write = (day: Day, pattern: string) => format(dayToLocalDate(day), pattern, { locale });
+  const write = (day: Day, pattern: string) =>
+    format(dayToLocalDate(day), pattern, { locale }).replace(/^1 de /, '1º de ');
   const clock = new Intl.DateTimeFormat('en-GB', {
     timeZone,
     hour: '2-digit',
@@ -47,6 +49,13 @@ export function formatsFor(language: Language, today: Day, timeZone: string) {
   const longDay = (value: Day) => write(value, patterns.withYear);
   const dayByName = (value: Day): string | undefined =>
     [t('yesterday'), t('today'), t('tomorrow')][daysBetween(today, value) + 1];
+  const withTime =
+    (writeDay: (value: Day) => string) =>
+    (instant: Instant | number): string => {
+      const date = new Date(instant);
+      const itsDay = dayIn(timeZone, date);
+      return t('dayAt', { day: dayByName(itsDay) ?? writeDay(itsDay), time: clock.format(date) });
+    };
   const number = (value: number, decimals = 0) => {
     const text = formatDecimal(value, decimals);
     return language === 'pt' ? text : text.replace(/[.,]/g, mark => (mark === '.' ? ',' : '.'));
@@ -62,11 +71,11 @@ export function formatsFor(language: Language, today: Day, timeZone: string) {
         dayByName(value) ??
           (yearOf(value) === yearOf(today) ? write(value, patterns.long) : longDay(value)),
       ),
-    moment(instant: Instant | number): string {
-      const date = new Date(instant);
-      const itsDay = dayIn(timeZone, date);
-      return t('dayAt', { day: dayByName(itsDay) ?? day(itsDay), time: clock.format(date) });
-    },
+    relativeDay: (value: Day) => dayByName(value) ?? day(value),
+    moment: withTime(day),
+    /** For the end of a sentence, where a date takes a preposition and "yesterday" does not. */
+    when: withTime(value => t('onDay', { day: day(value) })),
+    list: (items: string[]) => joined(items, language),
     month: (value: Month) => write(firstDayOf(monthOf(value)), patterns.month),
     monthName: (value: Month) => write(firstDayOf(monthOf(value)), 'MMMM'),
     shortMonth: (value: Month) => write(firstDayOf(monthOf(value)), 'MMM'),

@@ -44,12 +44,6 @@ export const NO_DETAILS = {
   withdrawn: false,
 } satisfies Partial<TransferRecord>;
 
-export const MONTH_ABBREVIATIONS = 'JAN FEV MAR ABR MAI JUN JUL AGO SET OUT NOV DEZ'.split(' ');
-
-/** 1 for `JAN`, and null for what is no month. */
-export const monthOfAbbreviation = (text: string): number | null =>
-  MONTH_ABBREVIATIONS.indexOf(text.toUpperCase()) + 1 || null;
-
 /** Single spaces, and nothing that the database cannot store. */
 export const tidyText = (text: string): string => text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
 

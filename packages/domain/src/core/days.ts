@@ -60,6 +60,13 @@ export function parseDay(text: string): Day | null {
   return daySchema.safeParse(day).success ? day : null;
 }
 
+/** As the sources write them. */
+export const MONTH_ABBREVIATIONS = 'JAN FEV MAR ABR MAI JUN JUL AGO SET OUT NOV DEZ'.split(' ');
+
+/** 1 for `JAN`, and null for what is no month. */
+export const monthOfAbbreviation = (text: string): number | null =>
+  MONTH_ABBREVIATIONS.indexOf(text.toUpperCase()) + 1 || null;
+
 /** `31/12/2026` */
 export const formatBrazilianDay = (day: Day): string => day.split('-').reverse().join('/');
 

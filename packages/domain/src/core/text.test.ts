@@ -7,6 +7,7 @@ test('search ignores case, accents and spacing', () => {
 
 test('shouted source text is calmed, and keeps its acronyms', () => {
   expect(asProperName('FUNDO MUNICIPAL DE SAÚDE')).toBe('Fundo Municipal de Saúde');
+  expect(asProperName('SECRETARIA DE EDUCACAO')).toBe('Secretaria de Educação');
   expect(asSentence('CONSTRUÇÃO DE UBS PORTE III')).toBe('Construção de UBS porte III');
   expect(asSentence('Quadra do CIEP')).toBe('Quadra do CIEP');
 });

@@ -45,12 +45,18 @@ const ACRONYMS = new Set(
   ).split(' '),
 );
 
+/** The registry of legal entities drops accents. These words have no other spelling. */
+const ACCENTED = new Map(
+  'associação educação fundação município saúde são'.split(' ').map(word => [foldText(word), word]),
+);
+
 function calm(text: string, capitalises: (word: string, offset: number) => boolean): string {
   const tidy = text.replace(/\s+/g, ' ').trim();
   if (tidy !== tidy.toUpperCase()) {
     return tidy;
   }
-  return tidy.toLowerCase().replace(/[a-zà-ÿ]+/g, (word, offset: number) => {
+  return tidy.toLowerCase().replace(/[a-zà-ÿ]+/g, (found, offset: number) => {
+    const word = ACCENTED.get(found) ?? found;
     if (ACRONYMS.has(word)) {
       return word.toUpperCase();
     }
@@ -69,3 +75,9 @@ export const LANGUAGES = ['pt', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 /** Wording that belongs to the field itself, such as a program's plain name. */
 export type Bilingual = Record<Language, string>;
+
+/** `a, b e c` */
+export const joined = (items: string[], language: Language): string =>
+  [items.slice(0, -1).join(', '), ...items.slice(-1)]
+    .filter(Boolean)
+    .join({ pt: ' e ', en: ' and ' }[language]);

@@ -77,7 +77,7 @@ export function describeFact(fact: AlertFact): Bilingual {
     case 'short': {
       const [received, usual] = [formatBrl(fact.receivedCents), formatBrl(fact.usualCents)];
       return {
-        pt: `A parcela ${fact.instalment} veio com ${received}; o habitual é ${usual}`,
+        pt: `A parcela ${fact.instalment} veio com ${received}; o comum é ${usual}`,
         en: `Instalment ${fact.instalment} came to ${received}; the usual is ${usual}`,
       };
     }

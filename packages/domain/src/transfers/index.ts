@@ -2,6 +2,7 @@ export * from './coverage';
 export * from './endpoints';
 export * from './filter';
 export * from './glossary/programs';
+export * from './instalment';
 export * from './notice';
 export * from './periods';
 export * from './programYear';

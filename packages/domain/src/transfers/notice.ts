@@ -1,9 +1,9 @@
-import { formatBrazilianDay, formatBrl, type Municipality, sumCents } from '../core';
+import { formatBrazilianDay, formatBrl, joined, type Municipality, sumCents } from '../core';
 import type { Coverage } from './coverage';
 import { programName } from './glossary/programs';
 import type { DayRange } from './periods';
 import type { Gaps, TransferNotice, FullTransfer } from './schemas';
-import { joined, rangeText, townText, TRANSFER_SOURCE_NAMES, whenText, yearsText } from './wording';
+import { rangeText, townText, TRANSFER_SOURCE_NAMES, whenText, yearsText } from './wording';
 
 /** Says, in an exported document, which sources and years its figures lack. */
 export function gapsSentence(gaps: Gaps): string | null {

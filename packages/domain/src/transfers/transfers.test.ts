@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { programName, programPurpose } from './glossary/programs';
+import { parseInstalment } from './instalment';
 import { calendarPeriod, rangeOf, stepPeriod, yearEarlier } from './periods';
 import { interpretSearch } from './search';
 import { chartBars, programShares } from './summary';
-import { instalmentText, tenDaysText, yearsText } from './wording';
+import { instalmentText, schoolStageIn, tenDaysText, yearsText } from './wording';
 
 test.each(['48.312,50', '48312,5', 'R$ 48.312,50', '48312.50', '-48.312,50', '48.312,50 C'])(
   '%s is searched as an amount and nothing else',
@@ -66,14 +67,35 @@ test('there are no shares of a total with a negative part', () => {
   expect(programShares([program(30), program(-10)])).toBeNull();
 });
 
+test.each([
+  ['01/12 em 2025', 2025, 1, 12],
+  ['12 em 2024', 2024, 12, null],
+  ['NOV de 2024', 2024, 11, null],
+  ['Única em 2024', 2024, null, null],
+  ['a combinar', null, null, null],
+])('reads the instalment "%s"', (text, ...parts) => {
+  expect(Object.values(parseInstalment(text))).toEqual([text, ...parts]);
+});
+
+test('a stage of schooling is never a bare acronym', () => {
+  const lines = ['PNAE - EJA', 'PNAE - AEE', 'PNAE - Creche', 'Quota municipal'];
+  expect(lines.map(schoolStageIn)).toEqual([
+    'Jovens e adultos',
+    'Educação especial',
+    'Creche',
+    null,
+  ]);
+});
+
 test('instalments and ten-day periods read as words', () => {
   const texts = ['01/12 em 2025', 'Única em 2024', 'NOV de 2024', '010'];
   expect(texts.map(text => instalmentText(text, 'pt'))).toEqual([
-    'Parcela 1/12 de 2025',
-    'Parcela única de 2024',
-    'Referente a nov de 2024',
+    'Parcela 1 de 12 (2025)',
+    'Parcela única (2024)',
+    'Referente a novembro de 2024',
     'Parcela 10',
   ]);
+  expect(instalmentText('OUT de 2024', 'en')).toBe('For October 2024');
   expect(tenDaysText('2026-02-28', 3, 'pt')).toBe('21 a 28 de fevereiro de 2026');
 });
 

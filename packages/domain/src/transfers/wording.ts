@@ -8,13 +8,16 @@ import {
   dayToLocalDate,
   firstDayOf,
   formatBrazilianDay,
+  joined,
   type Language,
   lastDayOf,
+  makeMonth,
   type Month,
   monthOf,
   type Municipality,
 } from '../core';
 import type { Fund, TransferScope } from './filter';
+import { parseInstalment } from './instalment';
 import type { DayRange } from './periods';
 import type { Transfer, FullTransfer, TransferSource } from './schemas';
 
@@ -39,10 +42,6 @@ export const SCOPE_NAMES: Record<TransferScope, Bilingual> = {
   school: { pt: 'Pago direto às escolas', en: 'Paid straight to schools' },
   shared_tax: { pt: 'Fundeb vindo de impostos', en: 'Fundeb from shared taxes' },
 };
-
-/** `a, b e c` */
-export const joined = (items: string[], language: Language): string =>
-  items.join(', ').replace(/, ([^,]*)$/, { pt: ' e $1', en: ' and $1' }[language]);
 
 /** `2022 a 2024 e 2026`, from years in rising order. */
 export function yearsText(years: number[], language: Language): string {
@@ -90,15 +89,18 @@ export const whenText = (
 /** `NOV de 2024` is a month of service, where `11/12 em 2024` is an instalment. */
 export const namesAMonth = (instalment: string): boolean => /^[A-Z]{3} de /.test(instalment);
 
-/** `Parcela 10/12 de 2025`, `Parcela única de 2024`, `Referente a nov de 2024`. */
+/** `Parcela 10 de 12 (2025)`, since the source's `10/12` reads as a day in December. */
 export function instalmentText(instalment: string, language: Language): string {
+  const { instalmentYear: year, instalmentNumber: number } = parseInstalment(instalment);
+  if (year && number && namesAMonth(instalment)) {
+    const month = monthAndYear(makeMonth(year, number), language);
+    return { pt: `Referente a ${month}`, en: `For ${month}` }[language];
+  }
   const tidy = instalment
     .toLowerCase()
     .replace(/\b0+(?=\d)/g, '')
-    .replace(/ (em|de) /, { pt: ' de ', en: ' of ' }[language]);
-  if (namesAMonth(instalment)) {
-    return { pt: `Referente a ${tidy}`, en: `For ${tidy}` }[language];
-  }
+    .replace(/^(\d+)\/(?=\d{1,3} )/, { pt: '$1 de ', en: '$1 of ' }[language])
+    .replace(/ (?:em|de) (\d{4})$/, ' ($1)');
   const single = tidy.startsWith('única');
   return {
     pt: `Parcela ${tidy}`,
@@ -111,7 +113,9 @@ const SCHOOL_STAGE =
 
 /** School meals and transport pay one order per stage, which the rest of the line only repeats. */
 export const schoolStageIn = (subProgram: string | null): string | null =>
-  SCHOOL_STAGE.exec(subProgram ?? '')?.[0] ?? null;
+  SCHOOL_STAGE.exec(subProgram ?? '')?.[0]
+    .replace(/^EJA$/i, 'Jovens e adultos')
+    .replace(/^AEE$/i, 'Educação especial') ?? null;
 
 export function accountText(
   { bank, branch, account }: Pick<FullTransfer, 'bank' | 'branch' | 'account'>,

@@ -95,7 +95,7 @@ describe('the subscription', () => {
     endSubscription(-1, 'grace', 'admin');
     await renderApp();
     await screen.findByText('Assinatura vencida: restam 15 dias');
-    await press(/Pedir renovação/);
+    await press(/pedir a renovação/);
     expect(
       await screen.findByDisplayValue(/Prefeitura de Vila Exemplo \(Vila Exemplo\/GO\)/),
     ).toBeTruthy();

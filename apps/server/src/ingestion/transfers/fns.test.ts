@@ -15,18 +15,7 @@ import {
 } from '../../../testing/transferSources';
 import { readInstalmentFlags } from '../../database/instalmentFlags';
 import { jsonReply } from '../../demo/mirror';
-import { parseInstalment } from '../../sources/fns/instalment';
 import { sourceWarnings } from '../health';
-
-test.each([
-  ['01/12 em 2025', 2025, 1, 12],
-  ['12 em 2024', 2024, 12, null],
-  ['NOV de 2024', 2024, 11, null],
-  ['Única em 2024', 2024, null, null],
-  ['a combinar', null, null, null],
-])('reads the instalment "%s"', (text, ...parts) => {
-  expect(Object.values(parseInstalment(text))).toEqual([text, ...parts]);
-});
 
 describeRecorded("the FNS, on Goiânia's 2025", () => {
   let app, replay, rows, first;

@@ -1,8 +1,8 @@
-import { formatBrl, parseDay, sumCents } from '@monitor-fiscal/domain';
+import { formatBrl, monthOfAbbreviation, parseDay, sumCents } from '@monitor-fiscal/domain';
 import * as z from 'zod';
 import { expectShape, SourceFailure } from '../failure';
 import { amountField, parsedText } from '../fields';
-import { monthOfAbbreviation, nameField, optionalTextField, orderNumberField } from '../payments';
+import { nameField, optionalTextField, orderNumberField } from '../payments';
 
 /** `26/FEV/2026` */
 const parsePaymentDay = (text: string) =>

@@ -1,5 +1,6 @@
 import { formatBrl, sumCents, yearOf } from '@monitor-fiscal/domain';
 import type { Payee, TransferRecord, WithheldRecord } from '@monitor-fiscal/domain/payments';
+import { parseInstalment } from '@monitor-fiscal/domain/transfers';
 import { SourceFailure } from '../failure';
 import { dayField } from '../fields';
 import {
@@ -13,7 +14,6 @@ import type { ReadContext, Town } from '../source';
 import { stableId } from '../stableId';
 import { askFns } from './api';
 import { findMunicipalFunds } from './funds';
-import { parseInstalment } from './instalment';
 import { readOfficialTotal } from './officialTotal';
 import { naturalKeyOf, type PaymentRow, readPaymentRows } from './rows';
 

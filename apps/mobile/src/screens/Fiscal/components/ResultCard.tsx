@@ -9,7 +9,7 @@ import { styles } from './ResultCard.styles';
 
 export function ResultCard({ year, totals }: { year: number; totals: FiscalTotals | null }) {
   const { t } = useTranslation(['fiscal', 'home']);
-  const { monthName } = useFormats();
+  const { list, monthName } = useFormats();
   if (!totals) {
     return (
       <InfoCard label={t('result')}>
@@ -29,7 +29,7 @@ export function ResultCard({ year, totals }: { year: number; totals: FiscalTotal
       />
       {totals.missingMonths.length > 0 && (
         <AppText variant="small" tone="warning">
-          {t('home:budget.missing', { months: totals.missingMonths.map(nameOf).join(', ') })}
+          {t('home:budget.missing', { months: list(totals.missingMonths.map(nameOf)) })}
         </AppText>
       )}
       <View style={styles.bars}>

@@ -9,7 +9,7 @@ import { styles } from './Cards.styles';
 
 export function BudgetCard({ overview: { latest } }: { overview: FiscalOverview }) {
   const { t } = useTranslation('home');
-  const { month, monthName } = useFormats();
+  const { list, month, monthName } = useFormats();
   const open = () => openRoute('Fiscal');
   if (!latest) {
     return (
@@ -45,7 +45,7 @@ export function BudgetCard({ overview: { latest } }: { overview: FiscalOverview 
       {missingMonths.length > 0 && (
         <AppText variant="small" tone="warning">
           {t('budget.missing', {
-            months: missingMonths.map(number => monthName(makeMonth(year, number))).join(', '),
+            months: list(missingMonths.map(number => monthName(makeMonth(year, number)))),
           })}
         </AppText>
       )}

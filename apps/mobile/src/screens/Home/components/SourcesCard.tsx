@@ -9,7 +9,7 @@ const STATE_TONES = { stale: 'warning', failing: 'bad', not_read: 'muted' } as c
 
 export function SourcesCard({ sources }: { sources: SourceSync[] }) {
   const { t } = useTranslation(['home', 'sources']);
-  const { sourceName, moment, day } = useFormats();
+  const { sourceName, moment, relativeDay } = useFormats();
   return (
     <InfoCard label={t('sources.label')}>
       {sources.map(({ sourceId, state, lastSuccessAt, dataUpTo }) => (
@@ -18,7 +18,7 @@ export function SourcesCard({ sources }: { sources: SourceSync[] }) {
           {lastSuccessAt !== null && (
             <AppText variant="caption" tone="muted">
               {t('sources.updated', { time: moment(lastSuccessAt) })}
-              {dataUpTo !== null && ` · ${t('sources.upTo', { day: day(dataUpTo) })}`}
+              {dataUpTo !== null && ` · ${t('sources.upTo', { day: relativeDay(dataUpTo) })}`}
             </AppText>
           )}
           {state !== 'ok' && (

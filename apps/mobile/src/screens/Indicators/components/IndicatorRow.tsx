@@ -31,7 +31,7 @@ export function YearRow({ indicator }: { indicator: Indicator }) {
   return (
     <ListRow
       title={period}
-      caption={onLines(limit, t('credit', { sources: sourceName(indicator.sourceId) }))}
+      caption={onLines(limit, t('credit', { count: 1, sources: sourceName(indicator.sourceId) }))}
       trailing={<IndicatorValue indicator={indicator} variant="smallStrong" />}
     >
       {indicator.verdict !== 'within' && <VerdictChip indicator={indicator} />}

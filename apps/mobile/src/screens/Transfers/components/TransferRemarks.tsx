@@ -8,7 +8,7 @@ import { openRoute } from '../../../navigation/open';
 /** Whatever makes a transfer's amount mean something other than "received". */
 export function TransferRemarks({ transfer }: { transfer: TransferDetail }) {
   const { t } = useTranslation('transfers');
-  const { day, moment } = useFormats();
+  const { day, when } = useFormats();
   const { withdrawn, reissuedAs, previousAmountCents, correctedAt, scope } = transfer;
   return (
     <>
@@ -29,7 +29,7 @@ export function TransferRemarks({ transfer }: { transfer: TransferDetail }) {
         <Notice tone="warning" title={t('detail.corrected')}>
           {t('detail.correction', {
             amount: formatBrl(previousAmountCents),
-            when: moment(correctedAt),
+            when: when(correctedAt),
           })}
         </Notice>
       )}

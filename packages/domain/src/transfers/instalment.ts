@@ -1,4 +1,4 @@
-import { monthOfAbbreviation } from '../payments';
+import { monthOfAbbreviation } from '../core';
 
 const INSTALMENT = /^(?:(\d{1,3})(?:\/(\d{1,3}))?|(\p{L}+)) (?:em|de) (\d{4})$/iu;
 
