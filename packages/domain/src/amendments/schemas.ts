@@ -89,16 +89,21 @@ export const amendmentsOverviewSchema = z.object({
 });
 export type AmendmentsOverview = z.infer<typeof amendmentsOverviewSchema>;
 
+const amendmentFilterSchema = z.object({
+  type: amendmentTypeSchema.optional(),
+  year: yearParameter.optional(),
+});
+export type AmendmentFilter = z.infer<typeof amendmentFilterSchema>;
+
 export const listAmendments = defineEndpoint({
   method: 'GET',
   path: '/amendments',
   summary: "The municipality's amendments, newest year and largest commitment first",
-  query: z.object({
-    type: amendmentTypeSchema.optional(),
-    year: yearParameter.optional(),
-    ...pageParameters,
+  query: amendmentFilterSchema.extend(pageParameters),
+  reply: pageOf(amendmentSchema).extend({
+    /** On the first page only. With no year, it covers the same years as Home. */
+    totals: amendmentsOverviewSchema.optional(),
   }),
-  reply: pageOf(amendmentSchema),
   officialOnly: true,
 });
 

@@ -1,3 +1,4 @@
+import { sumCents } from '@monitor-fiscal/domain';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startInstallation, townOf } from '../../../testing/installation';
 import { describeRecorded, recordedJson, startReplay } from '../../../testing/recordings';
@@ -18,6 +19,11 @@ afterAll(() => app.close());
 
 const listed = async (query = '', who = member) =>
   (await who.get(`/amendments?${query}`)).body.items;
+const sumOf = items => ({
+  count: items.length,
+  committedCents: sumCents(items, each => each.committedCents),
+  paidCents: sumCents(items, each => each.paidCents),
+});
 const overviewOf = town =>
   readAmendmentsOverview({ db: app.db, viewer: { municipality: town }, today: '2027-01-06' });
 
@@ -46,15 +52,28 @@ test.each(['type=pix', 'year=abc', 'cursor=x'])('%s is refused, naming the field
 });
 
 test("the overview is the list's sum", async () => {
-  const items = await listed();
-  const total = field => items.reduce((sum, each) => sum + each[field], 0);
   expect(await overviewOf(DEMO_TOWN)).toMatchObject({
     fromYear: 2022,
-    count: items.length,
-    committedCents: total('committedCents'),
-    paidCents: total('paidCents'),
+    ...sumOf(await listed()),
     partial: false,
   });
+});
+
+test.each(['', 'type=special', 'year=2025', 'type=individual&year=2026'])(
+  'the totals above ?%s are the sum of all its pages',
+  async query => {
+    const items = await listed(query);
+    expect(items.length).toBeGreaterThan(1);
+    expect((await member.get(`/amendments?limit=1&${query}`)).body.totals).toMatchObject({
+      ...sumOf(items),
+      partial: false,
+    });
+  },
+);
+
+test('a year whose files were never read has unknown totals, not zero', async () => {
+  const { totals } = (await member.get('/amendments?year=2019')).body;
+  expect(totals).toMatchObject({ paidCents: null, partial: true });
 });
 
 test('a town that was never read has unknown totals, and cannot open ours', async () => {
