@@ -72,6 +72,7 @@ function defineChecks(site) {
   test('3. 50,000.00 paid of 200,000.00 committed shows 25.0%', async () => {
     const { page } = await signedIn(ENGLISH);
     await tap(page, 'Amendments', 'tab');
+    await tap(page, 'Type: All');
     await tap(page, 'Individual', 'radio');
     await shown(page, 'Reforma da quadra poliesportiva').first().click();
     await page.waitForURL(/amendments\/[\w-]+/);

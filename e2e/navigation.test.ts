@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
+import { see, shown, tap } from './harness/gestures';
+import { isApi } from './harness/replies';
 import { loadScenes, openScene } from './harness/scene';
-import { untilHomeIsStored } from './harness/slowPhone';
+import { untilStored } from './harness/slowPhone';
 import { describeInBrowser } from './harness/suite';
 
 const pathOf = page => new URL(page.url()).pathname;
@@ -48,9 +50,31 @@ describeInBrowser('navigation', site => {
     expect(page.errors).toEqual([]);
   });
 
+  test('offline on a later day, each tab opens on what was last viewed in it', async () => {
+    const page = await site.signIn(site.signIns[0]);
+    await tap(page, /passaram do prazo/);
+    await see(page, 'UBS Jardim das Flores');
+    await tab(page, 'Início').click();
+    await tap(page, /^Educação R\$/);
+    const total = await shown(page, /^em \d+ repasses?$/).innerText();
+    await untilStored(page, '/transfers');
+
+    await page.route(isApi, route => route.abort());
+    await page.clock.setSystemTime(Date.now() + 86_400_000);
+    await page.goto('/app/home');
+    await tab(page, 'Repasses').click();
+    await see(page, /^\d\d\/\d\d\/\d{4} a \d\d/);
+    expect(await shown(page, /^em \d+ repasses?$/).innerText()).toBe(total);
+    expect(await tab(page, 'Educação').getAttribute('aria-selected')).toBe('true');
+    await tab(page, 'Obras').click();
+    await see(page, 'UBS Jardim das Flores');
+    await see(page, 'Situação: Atrasada');
+    expect(page.errors).toEqual([]);
+  });
+
   test('the page reloads offline, and comes from the server whenever that answers', async () => {
     const page = await site.signIn(site.signIns[0], { serviceWorkers: 'allow' });
-    await untilHomeIsStored(page);
+    await untilStored(page, '/home');
     await expect
       .poll(() => page.evaluate('navigator.serviceWorker.controller !== null'), { timeout: 40_000 })
       .toBe(true);
@@ -63,6 +87,28 @@ describeInBrowser('navigation', site => {
     await page.reload();
     await page.getByText('Pede atenção').waitFor();
     await page.getByText(/Sem conexão – dados de/).waitFor();
+  });
+
+  test('a keyboard alone filters a list, opens a row and goes back', async () => {
+    const page = await site.signIn(site.signIns[0]);
+    async function press(name, role = 'button', key = 'Enter') {
+      const target = page.getByRole(role, { name }).first();
+      for (let tabs = 0; !(await target.evaluate(element => element.matches(':focus'))); tabs++) {
+        expect(tabs).toBeLessThan(60);
+        await page.keyboard.press('Tab');
+      }
+      await page.keyboard.press(key);
+    }
+    await see(page, 'Pede atenção');
+    await press('Obras', 'tab');
+    await press('Situação: Todas');
+    await press('Paralisada', 'radio', 'Space');
+    await see(page, 'Situação: Paralisada');
+    await press('Academia da Saúde');
+    await press('Acompanhar', 'switch', 'Space');
+    await page.getByRole('switch', { name: 'Acompanhar', checked: true }).waitFor();
+    await press('Voltar');
+    await expect.poll(() => pathOf(page)).toBe('/app/works');
   });
 
   test('on a small phone, a refused field scrolls into view with its error', async () => {

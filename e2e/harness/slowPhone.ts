@@ -1,12 +1,12 @@
 import { gzipSync } from 'node:zlib';
 import { see, tap } from './gestures';
+import { isApi } from './replies';
 
 const SLOWDOWN = 4;
 const PAGE_SIZE = 50;
 
-export async function untilHomeIsStored(page) {
-  await see(page, 'Pede atenção');
-  const isStored = () => page.evaluate(`localStorage.getItem('readings')?.includes('"/home"')`);
+export async function untilStored(page, path) {
+  const isStored = () => page.evaluate(`localStorage.getItem('readings')?.includes('"${path}"')`);
   while (!(await isStored())) {
     await page.waitForTimeout(50);
   }
@@ -15,7 +15,8 @@ export async function untilHomeIsStored(page) {
 /** A phone that has seen Home once, with its processor slowed from then on. */
 export async function startSlowPhone(site) {
   const page = await site.signIn(site.signIns[0]);
-  await untilHomeIsStored(page);
+  await see(page, 'Pede atenção');
+  await untilStored(page, '/home');
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setCPUThrottlingRate', { rate: SLOWDOWN });
   return page;
@@ -35,7 +36,6 @@ export async function startingScriptSize(site) {
 /** Reloads Home while the API answers nothing. Gives the paths left waiting. */
 export async function reopenWithoutReplies(page) {
   const waiting = [];
-  const isApi = url => !url.pathname.startsWith('/app/');
   await page.route(isApi, route => waiting.push(new URL(route.request().url()).pathname));
   await page.goto('/app/home', { waitUntil: 'commit' });
   await see(page, 'Pede atenção');

@@ -1,10 +1,14 @@
+import { see, tap } from '../harness/gestures';
 import type { Scene } from '../harness/scene';
+
+const openFilter = page => tap(page, /(Tipo|Situação): /).then(() => see(page, 'Fechar'));
 
 /** Picks a filter, opens a row if one is named, and waits for the last text. */
 const via =
   (filter, ...texts) =>
   async page => {
-    await page.getByRole('radio', { name: filter }).click();
+    await openFilter(page);
+    await tap(page, filter, 'radio');
     for (const text of texts.slice(0, -1)) {
       await page.getByText(text).first().click();
     }
@@ -12,7 +16,8 @@ const via =
   };
 
 export const scenes: Scene[] = [
-  { name: 'amendments-list', path: 'amendments', reach: via('Todas', 'pagos de') },
+  { name: 'amendments-list', path: 'amendments', reach: via('Todos', 'pagos de') },
+  { name: 'amendments-types', path: 'amendments', reach: openFilter },
   {
     name: 'amendments-reversal',
     path: 'amendments',

@@ -34,7 +34,8 @@ export const TOUCH_TARGET = 44;
 /** With text this large, things that sit side by side are stacked instead. */
 export const hasLargeText = textScale >= 1.4;
 
-export const column: ViewStyle = { width: '100%', maxWidth: 560, alignSelf: 'center' };
+export const COLUMN_WIDTH = 560;
+export const column: ViewStyle = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' };
 
 export const cardSurface: ViewStyle = {
   backgroundColor: colors.surface,
@@ -49,7 +50,8 @@ const BOLD = 'Inter-Bold';
 function typeface(fontFamily: string, size: number, maxScale = 2, extra?: TextStyle) {
   const fontSize = size * Math.min(styleScale, maxScale);
   const lineHeight = Math.round(fontSize * (size > 18 ? 1.25 : 1.4));
-  return { maxScale, style: { fontFamily, fontSize, lineHeight, ...extra } };
+  const shownSize = size * Math.min(textScale, maxScale);
+  return { maxScale, shownSize, style: { fontFamily, fontSize, lineHeight, ...extra } };
 }
 
 /** Text that is already large, or that lives in a bar of fixed size, grows less than the rest. */

@@ -70,3 +70,11 @@ export function amendReading<E extends Endpoint>(
 /** Joins the requests already on their way, and starts the others. */
 export const reloadShownReadings = (): Promise<void> =>
   queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+
+/** What was asked of a list for each copy of it that is held, the latest first. */
+export const heldQueriesOf = ({ path }: Endpoint): unknown[] =>
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [path, 'pages'], predicate: query => query.state.data !== undefined })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map(({ queryKey: [, , , query] }) => query);

@@ -1,4 +1,5 @@
 import type { SourceId } from '@monitor-fiscal/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOnline } from '../api/connection';
@@ -27,10 +28,11 @@ export function OfflineStrip({ updatedAt }: { updatedAt: number | null }) {
 
 const WORST_FIRST = ['failing', 'stale', 'not_read'] as const;
 
-/** One banner however many of the module's sources are behind. */
+/** One banner for all the module's sources. Several are named on a tap, to keep the page in sight. */
 function SourceBanner({ sources }: { sources: readonly SourceId[] }) {
   const { t } = useTranslation('sources');
   const { when, sourceName } = useFormats();
+  const [unfolded, setUnfolded] = useState(false);
   const states = useSources().data?.items ?? [];
   const behind = states.filter(sync => sources.includes(sync.sourceId) && sync.state !== 'ok');
   const worst = WORST_FIRST.find(state => behind.some(sync => sync.state === state));
@@ -42,9 +44,15 @@ function SourceBanner({ sources }: { sources: readonly SourceId[] }) {
       ? t('lastRead', { source: sourceName(sourceId), time: when(lastSuccessAt) })
       : t('neverRead', { source: sourceName(sourceId) }),
   );
+  const folded = lines.length > 1 && !unfolded;
   return (
-    <Notice tone="warning" icon="clock-alert-outline" title={t(`banner.${worst}`)}>
-      {lines.join(' ')}
+    <Notice
+      tone="warning"
+      icon="clock-alert-outline"
+      title={t(`banner.${worst}`)}
+      onPress={folded ? () => setUnfolded(true) : undefined}
+    >
+      {folded ? undefined : lines.join('\n')}
     </Notice>
   );
 }

@@ -13,6 +13,7 @@ import { styles as frameStyles } from './PageFrame.styles';
 
 interface Props {
   title: string;
+  caption?: string;
   onClose: () => void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
@@ -27,7 +28,7 @@ const Backing = () => <View style={styles.backing} />;
 const Handle = () => <View style={styles.handle} />;
 
 /** A bottom sheet, as tall as its content, and open for as long as it is rendered. */
-export function BottomPanel({ title, onClose, footer, attempts = 0, children }: Props) {
+export function BottomPanel({ title, caption, onClose, footer, attempts = 0, children }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const [room, setRoom] = useState(useWindowDimensions().height);
@@ -66,6 +67,11 @@ export function BottomPanel({ title, onClose, footer, attempts = 0, children }: 
               contentContainerStyle={styles.content}
               keyboardShouldPersistTaps="handled"
             >
+              {caption !== undefined && (
+                <AppText variant="small" tone="muted">
+                  {caption}
+                </AppText>
+              )}
               <FaultContext value={showFault}>{children}</FaultContext>
             </ScrollView>
             {footer && <View style={frameStyles.footer}>{footer}</View>}

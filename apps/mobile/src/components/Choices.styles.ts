@@ -26,5 +26,7 @@ export const styles = StyleSheet.create({
   chipTarget: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
   chip: { paddingHorizontal: 12, paddingVertical: 6, borderRadius: 18 },
   stepper: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.sm },
-  period: { flex: 1 },
+  fills: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 6 },
+  dropDown: { alignSelf: 'flex-start', marginVertical: -space.xs },
 });

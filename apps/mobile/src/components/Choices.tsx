@@ -1,15 +1,18 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from './AppText';
-import { IconAction } from './Buttons';
+import { ActionButton } from './Buttons';
+import { ChoiceRow } from './ChoiceRow';
 import { styles } from './Choices.styles';
+import { DialogFrame } from './DialogFrame';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
 interface ChoiceProps<Value> {
   /** Names the group for screen readers. */
   label: string;
-  options: readonly { value: Value; label: string; icon?: IconName }[];
+  options: readonly { value: Value; label: string; icon?: IconName; caption?: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -66,6 +69,45 @@ export function FilterChips<Value>({ label, options, value, onChange }: ChoicePr
   );
 }
 
+/** One choice among more than fit above a list. It shows the choice, and the others on a tap. */
+export function DropDownChip<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const chosen = options.find(option => option.value === value);
+  return (
+    <>
+      <Tappable onPress={() => setOpen(true)} style={[styles.chipTarget, styles.dropDown]}>
+        <ChipFace
+          label={`${label}: ${chosen?.label}`}
+          selected={chosen !== options[0]}
+          icon="filter-variant"
+        />
+      </Tappable>
+      {open && (
+        <DialogFrame title={label} onClose={close}>
+          <View role="radiogroup" aria-label={label}>
+            {options.map(option => (
+              <ChoiceRow
+                key={option.label}
+                role="radio"
+                label={option.label}
+                caption={option.caption}
+                checked={option === chosen}
+                onPress={() => {
+                  close();
+                  onChange(option.value);
+                }}
+              />
+            ))}
+          </View>
+          <ActionButton kind="text" label={t('close')} onPress={close} />
+        </DialogFrame>
+      )}
+    </>
+  );
+}
+
 /** A filter that is in force. Tapping it removes it. */
 export function RemovableChip({ label, onRemove }: { label: string; onRemove: () => void }) {
   const { t } = useTranslation();
@@ -96,44 +138,6 @@ function ChipFace({
       <AppText variant="smallStrong" tone={tone} style={styles.words}>
         {label}
       </AppText>
-    </View>
-  );
-}
-
-interface StepperProps {
-  label: string;
-  /** An arrow with no handler is disabled. */
-  onPrevious?: () => void;
-  onNext?: () => void;
-  previousLabel?: string;
-  nextLabel?: string;
-}
-
-export function PeriodStepper({
-  label,
-  onPrevious,
-  onNext,
-  previousLabel,
-  nextLabel,
-}: StepperProps) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.stepper}>
-      <IconAction
-        icon="chevron-left"
-        label={previousLabel ?? t('previousPeriod')}
-        disabled={!onPrevious}
-        onPress={() => onPrevious?.()}
-      />
-      <AppText variant="strong" centered aria-live="polite" style={styles.period}>
-        {label}
-      </AppText>
-      <IconAction
-        icon="chevron-right"
-        label={nextLabel ?? t('nextPeriod')}
-        disabled={!onNext}
-        onPress={() => onNext?.()}
-      />
     </View>
   );
 }

@@ -2,8 +2,9 @@ import { type Cents, formatBrl, formatShortBrl } from '@monitor-fiscal/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { hasLargeText, type TextVariant, type Tone } from '../theme';
+import type { TextVariant, Tone } from '../theme';
 import { AppText } from './AppText';
+import { FigureText } from './FigureText';
 import { Icon } from './Icon';
 import { styles } from './Money.styles';
 import { Tappable } from './Tappable';
@@ -29,13 +30,13 @@ export function Money({ cents, short, signed, variant = 'smallStrong', tone }: M
     );
   }
   return (
-    <AppText
+    <FigureText
       variant={variant}
       tone={cents < 0 ? 'bad' : tone}
       style={short ? undefined : styles.digits}
     >
       {(signed && cents > 0 ? '+' : '') + (short ? formatShortBrl(cents) : formatBrl(cents))}
-    </AppText>
+    </FigureText>
   );
 }
 
@@ -51,8 +52,6 @@ export function BigFigure({ caption, exact, ...money }: FigureProps) {
   const [revealed, setRevealed] = useState(false);
   const { cents } = money;
   const isRounded = !exact && cents !== null && formatShortBrl(cents) !== formatBrl(cents);
-  const isLong = cents !== null && Math.abs(cents) >= 1e10;
-  const exactVariant = hasLargeText ? 'smallStrong' : isLong ? 'heading' : 'figure';
   const hint = t(revealed ? 'showRounded' : 'showExact');
 
   return (
@@ -63,11 +62,11 @@ export function BigFigure({ caption, exact, ...money }: FigureProps) {
           onPress={() => setRevealed(!revealed)}
           style={styles.figure}
         >
-          <Money {...money} short={!revealed} variant={revealed ? exactVariant : 'figure'} />
+          <Money {...money} short={!revealed} variant="figure" />
           {!revealed && <Icon name="magnify-plus-outline" size={18} />}
         </Tappable>
       ) : (
-        <Money {...money} variant={cents === null ? 'figure' : exactVariant} />
+        <Money {...money} variant="figure" />
       )}
       {caption !== undefined && (
         <AppText variant="small" tone="muted">

@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { IconAction, type IconActionProps } from './Buttons';
 import { styles } from './PageHeader.styles';
 
+const LONGEST_LARGE_TITLE = 18;
+
 function Bell() {
   const { t } = useTranslation();
   const count = useUnreadAlertCount() ?? 0;
@@ -48,9 +50,8 @@ export function PageHeader({ title, actions = [] }: HeaderProps) {
         {title !== '' && (
           <AppText
             role="heading"
-            variant={canGoBack ? 'innerHeader' : 'header'}
+            variant={canGoBack || title.length > LONGEST_LARGE_TITLE ? 'innerHeader' : 'header'}
             tone="inverse"
-            numberOfLines={2}
           >
             {title}
           </AppText>

@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     marginVertical: -12,
     paddingVertical: 12,
   },
+  asQuestion: { alignSelf: 'flex-start', marginTop: -space.sm },
   iconOnly: { justifyContent: 'flex-end' },
   words: { flexShrink: 1 },
 });

@@ -26,7 +26,7 @@ export function TermHint({ term, explanation, asQuestion, iconOnly }: Props) {
       <Tappable
         aria-label={t('whatIs', { term })}
         onPress={() => setOpen(true)}
-        style={[styles.term, iconOnly && styles.iconOnly]}
+        style={[styles.term, asQuestion && styles.asQuestion, iconOnly && styles.iconOnly]}
       >
         {!iconOnly && (
           <AppText

@@ -2,8 +2,9 @@
 export { ActionButton, AddButton, IconAction } from './Buttons';
 export { AppText } from './AppText';
 export { BigFigure, Money } from './Money';
+export { ChoiceRow } from './ChoiceRow';
 export { DialogFrame } from './DialogFrame';
-export { FilterChips, PeriodStepper, RemovableChip, SegmentedSwitch } from './Choices';
+export { DropDownChip, FilterChips, RemovableChip, SegmentedSwitch } from './Choices';
 export { FactRow, ListRow } from './Rows';
 export { Icon, type IconName } from './Icon';
 export { InfoCard } from './InfoCard';
@@ -12,6 +13,7 @@ export { ListPage } from './ListPage';
 export { MenuRow, MenuSection, SwitchRow } from './Menu';
 export { Notice } from './Notice';
 export { Page } from './Page';
+export { PeriodStepper } from './PeriodStepper';
 export { LoadFailure, NothingHere, Skeleton } from './States';
 export { SourceCredit } from './SourceCredit';
 export { StatusChip } from './StatusChip';

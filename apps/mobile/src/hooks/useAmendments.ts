@@ -1,5 +1,5 @@
-import { firstWholeYear } from '@monitor-fiscal/domain/amendments';
-import { type AmendmentFilter, amendmentRead, amendmentsRead } from '../repositories/amendments';
+import { type AmendmentFilter, firstWholeYear } from '@monitor-fiscal/domain/amendments';
+import { amendmentRead, amendmentsRead } from '../repositories/amendments';
 import { usePagedReading } from './usePagedReading';
 import { useReading } from './useReading';
 import { useSources } from './useSources';

@@ -5,14 +5,11 @@ import { shareFile, shareText } from '../device/share';
 import * as reads from '../repositories/transfers';
 import { showToast } from '../stores/toast';
 import { useAttempt } from './useAttempt';
-import { usePagedReading } from './usePagedReading';
 import { useReading } from './useReading';
 
 // The page's main reading reports a failed refresh once, for all of them.
 const quiet = true;
 
-export const useTransferList = (filter: TransferFilter) =>
-  usePagedReading(reads.transferList(filter));
 export const useTransfersSummary = (filter: TransferFilter) =>
   useReading(reads.transfersSummary(filter), { quiet });
 export const useMoneyApart = (range: DayRange) => useReading(reads.moneyApart(range), { quiet });

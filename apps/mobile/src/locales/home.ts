@@ -6,9 +6,9 @@ export const home = defineWording({
     partial: 'Falta ler parte dos dados: o número real pode ser maior.',
     transfers: {
       label: 'Repasses federais em 30 dias',
-      count_zero: 'nenhum repasse até {{to}}',
-      count_one: 'em {{count}} repasse, até {{to}}',
-      count_other: 'em {{count}} repasses, até {{to}}',
+      count_zero: 'nenhum repasse, com dados até {{to}}',
+      count_one: 'em {{count}} repasse, com dados até {{to}}',
+      count_other: 'em {{count}} repasses, com dados até {{to}}',
       unknown: 'O total aparece quando saúde e educação forem lidas.',
       health: 'Saúde',
       education: 'Educação',
@@ -44,14 +44,7 @@ export const home = defineWording({
       term: 'Despesas liquidadas',
       explanation: 'São as despesas cujo bem ou serviço já foi entregue e conferido, pagas ou não.',
     },
-    amendments: {
-      label: 'Emendas parlamentares',
-      paid: 'pagos, das emendas de {{fromYear}} a {{toYear}}',
-      committed: 'De {{amount}} empenhados',
-      term: 'Empenhado',
-      explanation:
-        'É o dinheiro que o governo federal já reservou no orçamento para o município, tenha sido pago ou não.',
-    },
+    amendments: 'Emendas parlamentares',
     works: {
       label: 'Obras federais',
       delayed_zero: 'Nenhuma atrasada',
@@ -93,9 +86,9 @@ export const home = defineWording({
     partial: 'Some data is still unread: the real figure may be higher.',
     transfers: {
       label: 'Transfers in the last 30 days',
-      count_zero: 'no federal transfers, up to {{to}}',
-      count_one: 'in {{count}} federal transfer, up to {{to}}',
-      count_other: 'in {{count}} federal transfers, up to {{to}}',
+      count_zero: 'no federal transfers; data up to {{to}}',
+      count_one: 'in {{count}} federal transfer; data up to {{to}}',
+      count_other: 'in {{count}} federal transfers; data up to {{to}}',
       unknown: 'The total appears once health and education are both read.',
       health: 'Health',
       education: 'Education',
@@ -131,14 +124,7 @@ export const home = defineWording({
       term: 'Liquidated expenses',
       explanation: 'Expenses whose goods or services were delivered and checked, paid or not.',
     },
-    amendments: {
-      label: 'Parliamentary amendments',
-      paid: 'paid, on amendments of {{fromYear}} to {{toYear}}',
-      committed: 'Of {{amount}} committed',
-      term: 'Committed',
-      explanation:
-        'Money that the federal government has set aside in its budget for the municipality, whether paid or not.',
-    },
+    amendments: 'Parliamentary amendments',
     works: {
       label: 'Federal works',
       delayed_zero: 'None late',

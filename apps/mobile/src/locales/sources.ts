@@ -25,7 +25,7 @@ export const sources = defineWording({
       failing: 'Não estamos conseguindo ler a fonte oficial.',
       not_read: 'Ainda faltam dados nesta tela.',
     },
-    lastRead: '{{source}}: lida pela última vez {{time}}.',
+    lastRead: '{{source}}: última leitura {{time}}.',
     neverRead: '{{source}}: ainda sem leitura.',
     credit_one: 'Fonte: {{sources}}',
     credit_other: 'Fontes: {{sources}}',

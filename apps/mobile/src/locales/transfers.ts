@@ -56,6 +56,7 @@ export const transfers = defineWording({
       short: 'Parcela {{number}} de {{year}} veio menor',
       lateFigures: 'Era esperada até {{day}}; o comum é {{usual}}.',
       shortFigures: 'Veio {{received}}; o comum é {{usual}}.',
+      mark: { late: 'Ainda não veio', short: 'Veio menor' },
       basis:
         'Comparamos com as {{total}} parcelas anteriores. É só uma observação: pode haver um motivo regular.',
     },
@@ -64,6 +65,7 @@ export const transfers = defineWording({
     },
     apart: {
       label: 'Fora do total',
+      meaning: 'valores que não somamos aos repasses',
       school:
         'Este dinheiro vai direto para a conta de cada escola, inclusive as estaduais. Não passa pela prefeitura nem entra no total de repasses.',
       schoolCaption: 'Não passa pela prefeitura',
@@ -170,6 +172,7 @@ export const transfers = defineWording({
       short: 'Instalment {{number}} of {{year}} came smaller',
       lateFigures: 'It was expected by {{day}}; the usual is {{usual}}.',
       shortFigures: 'It was {{received}}; the usual is {{usual}}.',
+      mark: { late: 'Has not come', short: 'Came smaller' },
       basis:
         'Compared with the {{total}} instalments before it. This is only an observation: there may be a proper reason.',
     },
@@ -178,6 +181,7 @@ export const transfers = defineWording({
     },
     apart: {
       label: 'Not in the total',
+      meaning: 'amounts that we do not add to the transfers',
       school:
         "This money goes straight into each school's account, state schools included. It does not pass through the city hall, and is not in the total of transfers.",
       schoolCaption: 'It does not pass through the city hall',

@@ -1,14 +1,9 @@
 import {
-  type AmendmentType,
+  type AmendmentFilter,
   getAmendment,
   listAmendments,
 } from '@monitor-fiscal/domain/amendments';
 import { readOf } from '../api/reads';
-
-export interface AmendmentFilter {
-  type?: AmendmentType;
-  year?: number;
-}
 
 export const amendmentsRead = (query: AmendmentFilter) => readOf(listAmendments, { query });
 

@@ -21,6 +21,8 @@ export interface TransferView {
   maxCents?: Cents;
 }
 
+export type OpeningView = Pick<TransferView, 'fund' | 'period'>;
+
 export const UNNARROWED = { programs: [], minCents: undefined, maxCents: undefined };
 const EVERYTHING: TransferView = { scope: 'federal', period: { kind: 'all' }, ...UNNARROWED };
 
@@ -34,7 +36,7 @@ interface State {
 }
 
 /** One for each opening of the tab. A search looks everywhere: a credit names no fund or year. */
-export const createTransferViewStore = (opening: Pick<TransferView, 'fund' | 'period'>) =>
+export const createTransferViewStore = (opening: OpeningView) =>
   createStore<State>(set => ({
     q: '',
     view: { ...EVERYTHING, ...opening },

@@ -8,6 +8,7 @@ export const fixtureHome = today => ({
     last30Days: {
       from: shiftDay(today, -29),
       to: today,
+      knownThrough: shiftDay(today, -1),
       totalCents: 1_234_567_89,
       health: { totalCents: 1_000_000_00, count: 5 },
       education: { totalCents: 234_567_89, count: 2 },

@@ -68,6 +68,20 @@ export function rangeOf(period: Period, today: Day): DayRange {
   }
 }
 
+/** The named period that those days are today, or else a custom one. */
+export function periodOf({ from, to }: DayRange, today: Day): Period {
+  const named: Period[] = [
+    ...(['month', 'fourMonths', 'year'] as const).map(unit => calendarPeriod(unit, from)),
+    { kind: 'last30Days' },
+    { kind: 'last12Months' },
+  ];
+  const same = named.find(period => {
+    const range = rangeOf(period, today);
+    return range.from === from && range.to === to;
+  });
+  return same ?? { kind: 'custom', from, to };
+}
+
 const ROLLING_UNITS = { last30Days: 'month', last12Months: 'year' } as const;
 
 /**

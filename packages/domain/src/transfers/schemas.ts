@@ -179,6 +179,8 @@ export const transfersOverviewSchema = z.object({
   last30Days: z.object({
     from: daySchema,
     to: daySchema,
+    /** Every source was read up to this day. Later days count what is known of them. */
+    knownThrough: daySchema,
     /** Null unless both funds are known. */
     totalCents: knownCents,
     health: fundTotalSchema,

@@ -78,15 +78,17 @@ export const worksOverviewSchema = z.object({
 });
 export type WorksOverview = z.infer<typeof worksOverviewSchema>;
 
+export const workFilterSchema = z.object({
+  system: workSystemSchema.optional(),
+  status: workStatusSchema.optional(),
+});
+export type WorkFilter = z.infer<typeof workFilterSchema>;
+
 export const listWorks = defineEndpoint({
   method: 'GET',
   path: '/works',
   summary: "The municipality's works, those that need attention first",
-  query: z.object({
-    system: workSystemSchema.optional(),
-    status: workStatusSchema.optional(),
-    ...pageParameters,
-  }),
+  query: workFilterSchema.extend(pageParameters),
   reply: pageOf(workSchema),
   officialOnly: true,
 });

@@ -51,5 +51,5 @@ export const styles = StyleSheet.create({
   donut: { alignItems: 'center', pointerEvents: 'none' },
   slice: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.xs },
   sliceWords: { flex: 1 },
-  ring: { alignItems: 'center', gap: space.xs },
+  ring: { alignItems: 'center', gap: space.sm },
 });

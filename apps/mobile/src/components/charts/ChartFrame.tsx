@@ -5,8 +5,9 @@ import { type GestureResponderEvent, Pressable, View } from 'react-native';
 import { textScale } from '../../device/textScale';
 import { useFormats } from '../../hooks/useFormats';
 import { tones, typefaces } from '../../theme';
+import { capitalised } from '../../utils/formats';
 import { AppText } from '../AppText';
-import { PeriodStepper } from '../Choices';
+import { PeriodStepper } from '../PeriodStepper';
 import { styles } from './Chart.styles';
 import { LegendRow } from './LegendRow';
 import { labelsThatFit, type Scale, scaleFor, ticksOf } from './scale';
@@ -156,7 +157,7 @@ export function ChartFrame(props: Props) {
       </View>
       {keepsSelection && selectedName !== undefined && (
         <PeriodStepper
-          label={selectedName}
+          label={capitalised(selectedName)}
           previousLabel={t('chart.previous')}
           nextLabel={t('chart.next')}
           onPrevious={selected > 0 ? () => select(selected - 1) : undefined}

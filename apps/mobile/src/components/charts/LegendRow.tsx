@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '../AppText';
+import { FigureText } from '../FigureText';
 import { styles } from './Chart.styles';
 
 interface Props {
@@ -22,9 +23,9 @@ export function LegendRow({ label, color, dashed, value, negative, share }: Prop
       </View>
       {value !== undefined && (
         <View style={styles.legendValue}>
-          <AppText variant="smallStrong" tone={negative ? 'bad' : 'neutral'}>
+          <FigureText variant="smallStrong" tone={negative ? 'bad' : 'neutral'}>
             {value}
-          </AppText>
+          </FigureText>
           {share !== undefined && (
             <AppText variant="caption" tone="muted">
               {share}

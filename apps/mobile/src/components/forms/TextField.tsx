@@ -2,7 +2,7 @@ import { type ComponentRef, type Ref, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { tones, typefaces } from '../../theme';
+import { hasLargeText, tones, typefaces } from '../../theme';
 import { IconAction } from '../Buttons';
 import { Icon } from '../Icon';
 import { styles } from './Field.styles';
@@ -28,7 +28,7 @@ export function TextField({
   const [revealed, setRevealed] = useState(false);
   const box = (
     <View style={[styles.box, focused && styles.focused, error !== undefined && styles.invalid]}>
-      {search && (
+      {search && !hasLargeText && (
         <View style={styles.leading}>
           <Icon name="magnify" size={20} />
         </View>

@@ -11,7 +11,8 @@ test('a row opens its execution and payments, with a reversal named as one', asy
 
 test('a blocked special transfer has no percentage, and gives its reason', async () => {
   await renderApp({ path: 'amendments' });
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Especial (Pix)' }));
+  await fireEvent.press(await screen.findByText('Tipo: Todos'));
+  await fireEvent.press(screen.getByRole('radio', { name: /Especial/ }));
   const row = await screen.findByText('Senadora Fictícia C');
   expect(screen.queryByText('Deputada Fictícia A')).toBeNull();
   await fireEvent.press(row);

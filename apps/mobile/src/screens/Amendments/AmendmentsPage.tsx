@@ -1,11 +1,12 @@
 import { MODULE_SOURCES } from '@monitor-fiscal/domain';
+import type { AmendmentFilter, AmendmentsOverview } from '@monitor-fiscal/domain/amendments';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListPage, NothingHere, Notice, SourceCredit, TermHint } from '../../components';
+import { ListPage, NothingHere, Notice, SourceCredit } from '../../components';
 import { useAmendments, useFirstWholeYear } from '../../hooks/useAmendments';
-import type { AmendmentFilter } from '../../repositories/amendments';
 import { AmendmentFilters } from './components/AmendmentFilters';
 import { AmendmentRow } from './components/AmendmentRow';
+import { AmendmentTotalsCard } from './components/AmendmentTotalsCard';
 
 export function AmendmentsPage() {
   const { t } = useTranslation('amendments');
@@ -15,10 +16,8 @@ export function AmendmentsPage() {
   const mayBeIncomplete =
     since !== undefined && filter.type !== 'special' && (filter.year ?? 0) < since;
   const clear = { label: t('clearFilters'), onPress: () => setFilter({}) };
-  const drawTerm = () =>
-    reading.items.length > 0 && (
-      <TermHint asQuestion term={t('committed')} explanation={t('committedHint')} />
-    );
+  const drawTotals = ({ totals }: { totals?: AmendmentsOverview }) =>
+    totals?.count ? <AmendmentTotalsCard label={t('totals.label')} totals={totals} /> : null;
 
   return (
     <ListPage
@@ -26,7 +25,7 @@ export function AmendmentsPage() {
       reading={reading}
       sources={MODULE_SOURCES.amendments}
       controls={<AmendmentFilters filter={filter} onChange={setFilter} />}
-      summary={drawTerm}
+      summary={drawTotals}
       items={reading.items}
       keyOf={amendment => amendment.id}
       headingOf={amendment => String(amendment.year)}

@@ -11,7 +11,7 @@ test('opens on the newest result, and names the month left out and the remark', 
   const lastYear = yearOf(standIn.today) - 1;
   expect(await screen.findByText(new RegExp(`de ${lastYear}, até março`))).toBeTruthy();
   expect(screen.getByText(formatBrl(-250_00))).toBeTruthy();
-  expect(screen.getByText(/falta de dados: fevereiro/)).toBeTruthy();
+  expect(screen.getByText(/Não inclui fevereiro/)).toBeTruthy();
   expect(screen.getByText('Confira com a contabilidade')).toBeTruthy();
   expect(screen.getByText('Pessoal e encargos')).toBeTruthy();
 });

@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { Page } from '../../components';
 import { useUnreadAlertCount } from '../../hooks/useAlertInbox';
 import { useHome } from '../../hooks/useHome';
 import { useMe } from '../../hooks/useMe';
-import { AmendmentsCard } from './components/AmendmentsCard';
+import { openRoute } from '../../navigation/open';
+import { AmendmentTotalsCard } from '../Amendments/components/AmendmentTotalsCard';
 import { AttentionCard } from './components/AttentionCard';
 import { BudgetCard } from './components/BudgetCard';
 import { AlertsCard, WorksCard } from './components/CountCards';
@@ -10,6 +12,7 @@ import { RecentTransfersCard } from './components/RecentTransfersCard';
 import { SourcesCard } from './components/SourcesCard';
 
 export function HomePage() {
+  const { t } = useTranslation('home');
   const { municipality } = useMe();
   // The bell's count, when it has one, already knows what was read since Home loaded.
   const unread = useUnreadAlertCount();
@@ -20,7 +23,11 @@ export function HomePage() {
           <RecentTransfersCard overview={home.transfers} />
           <AttentionCard home={home} />
           <BudgetCard overview={home.fiscal} />
-          <AmendmentsCard overview={home.amendments} />
+          <AmendmentTotalsCard
+            label={t('amendments')}
+            totals={home.amendments}
+            onPress={() => openRoute('Amendments')}
+          />
           <WorksCard overview={home.works} />
           <AlertsCard unread={unread ?? home.unreadAlerts} />
           <SourcesCard sources={home.sources} />

@@ -46,7 +46,7 @@ function Payments({ program, flags }: { program: ProgramYear; flags: InstalmentF
               key={`${year} ${instalment.number}/${instalment.count}`}
               instalment={instalment}
               year={year}
-              flagged={flags.some(
+              flag={flags.find(
                 flag => flag.instalmentYear === year && flag.instalmentNumber === instalment.number,
               )}
             />

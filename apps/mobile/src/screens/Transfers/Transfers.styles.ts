@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space, TOUCH_TARGET } from '../../theme';
+import { hasLargeText, space } from '../../theme';
 
 export const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
   wraps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   day: { flexGrow: 1, flexBasis: 200 },
-  half: { flexGrow: 1, flexBasis: 150 },
+  half: { flexGrow: 1, flexBasis: hasLargeText ? '100%' : 150 },
   figureLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -19,5 +19,4 @@ export const styles = StyleSheet.create({
   breakdown: { flexGrow: 1, paddingHorizontal: space.sm },
   tight: { gap: space.xs },
   padded: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  choice: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TOUCH_TARGET },
 });

@@ -12,13 +12,13 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { ListPage, Notice, SourceCredit } from '../../components';
 import { useFormats } from '../../hooks/useFormats';
 import { useToday } from '../../hooks/useToday';
-import { useInstalmentFlags, useTransferList, useTransfersSummary } from '../../hooks/useTransfers';
+import { useTransferList } from '../../hooks/useTransferList';
+import { useInstalmentFlags, useTransfersSummary } from '../../hooks/useTransfers';
 import type { RouteProps } from '../../navigation/routes';
-import { createTransferViewStore, filterOf, isNarrowed } from '../../stores/transferView';
+import { filterOf, isNarrowed } from '../../stores/transferView';
 import { ApartSheet } from './components/ApartSheet';
 import { FilterSheet } from './components/FilterSheet';
 import { FlagsNotice } from './components/FlagsNotice';
@@ -48,13 +48,10 @@ export function TransfersPage({ params }: Props) {
   const { t } = useTranslation('transfers');
   const { dayHeading, language } = useFormats();
   const today = useToday();
-  const [store] = useState(() => createTransferViewStore(openingView(params, today)));
-  const { q, view, change, search } = useStore(store);
+  const { q, view, change, search, filter, list } = useTransferList(openingView(params, today));
   const [sheet, setSheet] = useState<'filter' | 'passOn' | null>(null);
   const closeSheet = () => setSheet(null);
 
-  const filter = filterOf(view, today, q);
-  const list = useTransferList(filter);
   // A search needs only to know which years are unread, and that holds for any text.
   const summary = useTransfersSummary(filterOf(view, today));
   const range = rangeOf(view.period, today);
@@ -84,7 +81,7 @@ export function TransfersPage({ params }: Props) {
           <FlagsNotice flags={flags} />
           <View style={styles.pair}>
             <SharesSheet view={view} summary={summary.data} onChange={change} />
-            {isWhole && <ApartSheet fund={view.fund} range={range} onChange={change} />}
+            {isWhole && <ApartSheet view={view} onChange={change} />}
           </View>
         </>
       )}

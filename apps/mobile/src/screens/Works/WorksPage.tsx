@@ -1,9 +1,8 @@
 import { MODULE_SOURCES } from '@monitor-fiscal/domain';
 import { WORK_STATUSES, WORK_SYSTEMS, workStatusSchema } from '@monitor-fiscal/domain/works';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  FilterChips,
+  DropDownChip,
   ListPage,
   NothingHere,
   SegmentedSwitch,
@@ -11,7 +10,6 @@ import {
 } from '../../components';
 import { useWorks } from '../../hooks/useWorks';
 import type { RouteProps } from '../../navigation/routes';
-import type { WorkFilter } from '../../repositories/works';
 import { capitalised } from '../../utils/formats';
 import { WorkRow } from './components/WorkRow';
 import { useStatusName } from './progress';
@@ -19,10 +17,9 @@ import { useStatusName } from './progress';
 export function WorksPage({ params }: RouteProps<'Works'>) {
   const { t } = useTranslation('works');
   const statusName = useStatusName();
-  const [filter, setFilter] = useState<WorkFilter>({
+  const { filter, setFilter, reading } = useWorks({
     status: workStatusSchema.safeParse(params?.status).data,
   });
-  const reading = useWorks(filter);
   const all = { value: undefined, label: t('all') };
   const clear = { label: t('clearFilters'), onPress: () => setFilter({}) };
 
@@ -39,7 +36,7 @@ export function WorksPage({ params }: RouteProps<'Works'>) {
             value={filter.system}
             onChange={system => setFilter({ ...filter, system })}
           />
-          <FilterChips
+          <DropDownChip
             label={t('statusFilter')}
             options={[
               all,

@@ -34,8 +34,9 @@ export async function readTransfersOverview(context: MemberContext): Promise<Tra
     readInstalmentFlags(db, viewer.municipality.id, today, now),
   ]);
   const totalCents = health && education ? health.totalCents + education.totalCents : null;
+  const knownThrough = (await coverage)({}).knownThrough(last30Days);
   return {
-    last30Days: { ...last30Days, totalCents, health, education },
+    last30Days: { ...last30Days, knownThrough, totalCents, health, education },
     thisMonth: { month, health: healthThisMonth },
     flags,
   };

@@ -141,6 +141,18 @@ test('Home has 30 days and this month, and no total while a fund is unknown', as
   });
 });
 
+test("Home's total names the last day that every source was read for", async () => {
+  const { overview } = await townWith(
+    [paid('2026-03-01', 300)],
+    [['fns', 'fnde', 'fundeb'], [2026], '2026-03-05T15:00:00Z'],
+  );
+  expect((await overview()).last30Days).toMatchObject({
+    totalCents: 300,
+    to: '2026-03-15',
+    knownThrough: '2026-03-05',
+  });
+});
+
 test('a program page joins the parts of an instalment, whenever they were paid', async () => {
   const part = (date, cents, instalmentYear, instalmentNumber) =>
     paid(date, cents, { instalmentYear, instalmentNumber, instalmentCount: 12 });

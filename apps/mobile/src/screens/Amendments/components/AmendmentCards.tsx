@@ -10,7 +10,7 @@ export function ExecutionCard({ amendment }: { amendment: Amendment }) {
   return (
     <InfoCard label={author}>
       <AppText variant="strong">{object}</AppText>
-      <ExecutionRing pct={executionPct} label={t('execution')} />
+      <ExecutionRing pct={executionPct} label={t('execution')} explanation={t('executionHint')} />
       <FactRow
         label={t('committed')}
         explanation={t('committedHint')}

@@ -1,9 +1,8 @@
 import { historyYears } from '@monitor-fiscal/domain';
-import { AMENDMENT_TYPES } from '@monitor-fiscal/domain/amendments';
+import { AMENDMENT_TYPES, type AmendmentFilter } from '@monitor-fiscal/domain/amendments';
 import { useTranslation } from 'react-i18next';
-import { FilterChips, PeriodStepper } from '../../../components';
+import { DropDownChip, PeriodStepper } from '../../../components';
 import { useToday } from '../../../hooks/useToday';
-import type { AmendmentFilter } from '../../../repositories/amendments';
 
 interface Props {
   filter: AmendmentFilter;
@@ -26,11 +25,15 @@ export function AmendmentFilters({ filter, onChange }: Props) {
         onPrevious={stepTo(position + 1)}
         onNext={stepTo(position - 1)}
       />
-      <FilterChips
-        label={t('typeFilter')}
+      <DropDownChip
+        label={t('typeLabel')}
         options={[
           { value: undefined, label: t('all') },
-          ...AMENDMENT_TYPES.map(value => ({ value, label: t(`type.${value}`) })),
+          ...AMENDMENT_TYPES.map(value => ({
+            value,
+            label: t(`type.${value}`),
+            caption: t(`typeHint.${value}`),
+          })),
         ]}
         value={filter.type}
         onChange={type => onChange({ ...filter, type })}

@@ -49,9 +49,7 @@ export function BudgetCard({ overview: { latest } }: { overview: FiscalOverview 
           })}
         </AppText>
       )}
-      <View style={styles.terms}>
-        <TermHint asQuestion term={t('budget.term')} explanation={t('budget.explanation')} />
-      </View>
+      <TermHint asQuestion term={t('budget.term')} explanation={t('budget.explanation')} />
     </InfoCard>
   );
 }

@@ -14,12 +14,5 @@ export const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   fills: { flex: 1 },
-  terms: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.md,
-    rowGap: space.lg,
-    paddingTop: space.xs,
-  },
   source: { gap: 2, paddingVertical: space.xs },
 });

@@ -20,7 +20,7 @@ const centsOf = (fund: FundTotal) => fund?.totalCents ?? null;
 
 export function RecentTransfersCard({ overview }: { overview: TransfersOverview }) {
   const { t } = useTranslation('home');
-  const { monthName, day } = useFormats();
+  const { monthName, relativeDay } = useFormats();
   const { last30Days: recent, thisMonth } = overview;
   const count = (recent.health?.count ?? 0) + (recent.education?.count ?? 0);
   const whole = sumCents(FUNDS, fund => Math.max(centsOf(recent[fund]) ?? 0, 0));
@@ -36,7 +36,7 @@ export function RecentTransfersCard({ overview }: { overview: TransfersOverview 
         caption={
           recent.totalCents === null
             ? t('transfers.unknown')
-            : t('transfers.count', { count, to: day(recent.to) })
+            : t('transfers.count', { count, to: relativeDay(recent.knownThrough) })
         }
       />
       <View>

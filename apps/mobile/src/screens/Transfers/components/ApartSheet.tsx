@@ -1,24 +1,22 @@
-import { type DayRange, type Fund, SCOPE_NAMES } from '@monitor-fiscal/domain/transfers';
+import { rangeOf, SCOPE_NAMES } from '@monitor-fiscal/domain/transfers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, ListRow, MenuSection, Money } from '../../../components';
 import { BottomPanel } from '../../../components/BottomPanel';
 import { useFormats } from '../../../hooks/useFormats';
+import { useToday } from '../../../hooks/useToday';
 import { useMoneyApart } from '../../../hooks/useTransfers';
 import { styles } from '../Transfers.styles';
+import { usePeriodLabel } from '../usePeriodLabel';
 import type { ViewProps } from './viewProps';
 
-interface Props extends Pick<ViewProps, 'onChange'> {
-  fund?: Fund;
-  range: DayRange;
-}
-
 /** Money that people expect in the total, with the reason it is not there. */
-export function ApartSheet({ fund, range, onChange }: Props) {
+export function ApartSheet({ view: { fund, period }, onChange }: ViewProps) {
   const { t } = useTranslation('transfers');
   const { language } = useFormats();
   const [open, setOpen] = useState(false);
-  const apart = useMoneyApart(range).data;
+  const labelOf = usePeriodLabel();
+  const apart = useMoneyApart(rangeOf(period, useToday())).data;
   const withheld = (
     [
       ['discount', apart?.discountCents],
@@ -44,7 +42,11 @@ export function ApartSheet({ fund, range, onChange }: Props) {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <BottomPanel title={t('apart.label')} onClose={() => setOpen(false)}>
+        <BottomPanel
+          title={t('apart.label')}
+          caption={`${labelOf(period)} · ${t('apart.meaning')}`}
+          onClose={() => setOpen(false)}
+        >
           <MenuSection>
             {elsewhere.map(([scope, cents = null]) => (
               <ListRow

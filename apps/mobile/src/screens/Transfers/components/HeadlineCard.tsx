@@ -46,9 +46,12 @@ export function HeadlineCard({ view, page, onChange }: ViewProps & { page?: Tran
   }
 
   const isMonthly = bars.length === chart?.months.length;
-  const openMonth = isMonthly
-    ? chart.months.find(each => each.open && each.previousCents !== null)?.month
-    : undefined;
+  // These cut their first and last months short, so their bars are not the months' totals.
+  const cutsMonths = chartPeriod.kind === 'custom' || chartPeriod.kind === 'last30Days';
+  const openMonth =
+    isMonthly && !cutsMonths
+      ? chart.months.find(each => each.open && each.previousCents !== null)?.month
+      : undefined;
   const selected = bars.findIndex(bar => bar.key === chosenMonth);
   const series = [
     { label: t('chart.before'), tone: 'muted', values: bars.map(bar => bar.previousCents) },
@@ -61,8 +64,6 @@ export function HeadlineCard({ view, page, onChange }: ViewProps & { page?: Tran
       return;
     }
     if (key && isMonthly) {
-      // These cut their first and last months short, so their bars are not the months' totals.
-      const cutsMonths = chartPeriod.kind === 'custom' || chartPeriod.kind === 'last30Days';
       const zoomedFrom = cutsMonths ? undefined : chartPeriod;
       onChange({ period: calendarPeriod('month', key), zoomedFrom });
     } else if (key) {

@@ -1,4 +1,5 @@
 import { formatBrl, makeMonth } from '@monitor-fiscal/domain';
+import type { InstalmentFlag } from '@monitor-fiscal/domain/instalments';
 import {
   instalmentText,
   type ProgramPayment,
@@ -8,7 +9,7 @@ import {
 } from '@monitor-fiscal/domain/transfers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Money } from '../../../components';
+import { ListRow, Money, StatusChip } from '../../../components';
 import { useFormats } from '../../../hooks/useFormats';
 import { openRoute } from '../../../navigation/open';
 import { capitalised } from '../../../utils/formats';
@@ -36,11 +37,11 @@ export function PaymentRow({ payment, nested }: { payment: ProgramPayment; neste
 interface Props {
   instalment: ProgramYear['instalments'][number];
   year: number;
-  flagged: boolean;
+  flag?: InstalmentFlag;
 }
 
 /** Opens its payment or, when it came in parts, shows them. */
-export function InstalmentRow({ instalment, year, flagged }: Props) {
+export function InstalmentRow({ instalment, year, flag }: Props) {
   const { t } = useTranslation('transfers');
   const { language, monthName } = useFormats();
   const [showsParts, setShowsParts] = useState(false);
@@ -61,12 +62,14 @@ export function InstalmentRow({ instalment, year, flagged }: Props) {
   return (
     <>
       <ListRow
-        dot={flagged ? 'warning' : last ? 'good' : 'muted'}
+        dot={flag ? 'warning' : last ? 'good' : 'muted'}
         title={title}
         caption={caption.filter(Boolean).join('\n')}
         trailing={cents === null ? t('program.unpaid') : <Money cents={cents} />}
         onPress={last && (() => (inParts ? setShowsParts(!showsParts) : openPayment(last)))}
-      />
+      >
+        {flag && <StatusChip tone="warning" label={t(`flag.mark.${flag.kind}`)} />}
+      </ListRow>
       {showsParts && payments.map(each => <PaymentRow nested key={each.id} payment={each} />)}
     </>
   );

@@ -2,7 +2,7 @@ import { formatBrl } from '@monitor-fiscal/domain';
 import type { Period, TransferFilter, TransferPage } from '@monitor-fiscal/domain/transfers';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../../api/failure';
-import { AppText, MenuRow, MenuSection, Notice } from '../../../components';
+import { MenuRow, MenuSection, Notice } from '../../../components';
 import { BottomPanel } from '../../../components/BottomPanel';
 import { useTransfersExport } from '../../../hooks/useTransfers';
 import { openRoute } from '../../../navigation/open';
@@ -29,10 +29,11 @@ export function PassOnSheet({ filter, period, page, onClose }: Props) {
     : page && t('passOn.nothing');
 
   return (
-    <BottomPanel title={t('passOn.open')} onClose={onClose}>
-      <AppText variant="small" tone="muted">
-        {[labelOf(period), contents].filter(Boolean).join(' · ')}
-      </AppText>
+    <BottomPanel
+      title={t('passOn.open')}
+      caption={[labelOf(period), contents].filter(Boolean).join(' · ')}
+      onClose={onClose}
+    >
       <MenuSection>
         {FILES.filter(() => page?.count !== 0).map(({ format, icon }) => (
           <MenuRow

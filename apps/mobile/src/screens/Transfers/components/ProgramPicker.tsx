@@ -4,10 +4,9 @@ import {
   type TransferFilter,
 } from '@monitor-fiscal/domain/transfers';
 import { View } from 'react-native';
-import { AppText, Icon, LoadFailure, Skeleton, Tappable } from '../../../components';
+import { ChoiceRow, LoadFailure, Skeleton } from '../../../components';
 import { useFormats } from '../../../hooks/useFormats';
 import { useProgramChoices } from '../../../hooks/useTransfers';
-import { styles } from '../Transfers.styles';
 
 interface Props {
   among: Pick<TransferFilter, 'fund' | 'scope'>;
@@ -27,22 +26,13 @@ export function ProgramPicker({ among, chosen, onChange }: Props) {
         const others = chosen.filter(each => each.programId !== program.programId);
         const checked = others.length < chosen.length;
         return (
-          <Tappable
+          <ChoiceRow
             key={program.programId}
             role="checkbox"
-            aria-checked={checked}
-            style={styles.choice}
+            label={programName(program, language)}
+            checked={checked}
             onPress={() => onChange(checked ? others : [...others, program])}
-          >
-            <Icon
-              name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-              size={24}
-              tone={checked ? 'primary' : 'muted'}
-            />
-            <AppText variant="small" style={styles.fills}>
-              {programName(program, language)}
-            </AppText>
-          </Tappable>
+          />
         );
       })}
     </View>

@@ -14,6 +14,7 @@ import { useFormats } from '../../../hooks/useFormats';
 import { useToday } from '../../../hooks/useToday';
 import { openRoute } from '../../../navigation/open';
 import { styles } from '../Transfers.styles';
+import { usePeriodLabel } from '../usePeriodLabel';
 import type { ViewProps } from './viewProps';
 
 /** A button, and the sheet that it opens: the period's total by program. */
@@ -25,6 +26,7 @@ export function SharesSheet({
   const { t } = useTranslation('transfers');
   const { language } = useFormats();
   const today = useToday();
+  const labelOf = usePeriodLabel();
   const [isOpen, setIsOpen] = useState(false);
   if (!summary || summary.programs.length < 2) {
     return null;
@@ -52,7 +54,11 @@ export function SharesSheet({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <BottomPanel title={t('shares.label')} onClose={() => setIsOpen(false)}>
+        <BottomPanel
+          title={t('shares.label')}
+          caption={labelOf(view.period)}
+          onClose={() => setIsOpen(false)}
+        >
           <DonutChart
             title={t('shares.label')}
             slices={programs.map(each => ({
