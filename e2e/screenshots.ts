@@ -30,9 +30,9 @@ async function photograph(site, scene, phone) {
   await page.waitForTimeout(400);
   const pictures = [await page.screenshot()];
   const hidden = await hiddenHeight(page);
-  if (phone === PHONES[1] && hidden > 0) {
+  if (hidden > 0 && (await page.getByRole('dialog').count()) === 0) {
     await page.setViewportSize({
-      width: phone.width,
+      width: page.viewportSize().width,
       height: Math.min(phone.height + hidden, TALLEST),
     });
     await page.waitForTimeout(400);

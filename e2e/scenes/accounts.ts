@@ -1,19 +1,13 @@
 import { shiftDay } from '@monitor-fiscal/domain';
 import { tap } from '../harness/gestures';
+import { editing } from '../harness/replies';
 import type { Scene } from '../harness/scene';
 
 const see = text => page => page.getByText(text).first().waitFor();
 const onHome = text => page => Promise.all([see(text)(page), see('Pede atenção')(page)]);
 const TOKEN = 'ab12'.repeat(12);
 
-/** Shows a state that the demo has no sign-in for, by editing the answer to /me. */
-const withMe = edit => page =>
-  page.route('**/me', async route => {
-    const json = await (await route.fetch()).json();
-    edit(json);
-    await route.fulfill({ json });
-  });
-const asRole = role => withMe(me => (me.member.role = role));
+const asRole = role => editing('/me', me => (me.member.role = role));
 const withPreview = purpose => page =>
   page.route('**/auth/link/preview', route =>
     route.fulfill({
@@ -51,6 +45,7 @@ export const scenes: Scene[] = [
       await see('Confira seu e-mail')(page);
     },
   },
+  { name: 'account-forgot-form', as: 'nobody', path: 'forgot-password', reach: see('Enviar link') },
   { name: 'account-paste-code', as: 'nobody', path: 'code', reach: see('Código ou link') },
   {
     name: 'account-invite',
@@ -83,7 +78,8 @@ export const scenes: Scene[] = [
   },
   {
     name: 'gate-reminder',
-    prepare: withMe(
+    prepare: editing(
+      '/me',
       me => (me.organization.subscriptionEnds = shiftDay(me.checkedAt.slice(0, 10), 20)),
     ),
     reach: onHome('A assinatura vence em'),

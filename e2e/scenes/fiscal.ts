@@ -1,6 +1,8 @@
+import { see } from '../harness/gestures';
+import { editing } from '../harness/replies';
 import type { Scene } from '../harness/scene';
 
-const showing = text => page => page.getByText(text).filter({ visible: true }).first().waitFor();
+const showing = text => page => see(page, text);
 const scrollingTo = text => page =>
   page
     .getByText(text, { exact: true })
@@ -19,12 +21,10 @@ const yearAged = (age, then) => async page => {
   await then(page);
 };
 
-const answering = read => page =>
-  page.route('**/fiscal/summary*', async route => {
-    const json = await (await route.fetch()).json();
-    const nothing = { totals: null, periods: [], categories: [], remarks: [] };
-    await route.fulfill({ json: { ...json, ...nothing, read } });
-  });
+const answering = read =>
+  editing('/fiscal/summary', json =>
+    Object.assign(json, { totals: null, periods: [], categories: [], remarks: [], read }),
+  );
 
 const opening = (name, then) => async page => {
   await page.getByText(name).click();

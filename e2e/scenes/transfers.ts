@@ -1,4 +1,5 @@
 import { see, tap } from '../harness/gestures';
+import { withStaleSources } from '../harness/replies';
 import type { Scene } from '../harness/scene';
 
 const search = (page, text) => page.getByLabel('Buscar repasse').fill(text);
@@ -65,13 +66,7 @@ export const scenes: Scene[] = [
   {
     name: 'transfers-stale',
     path,
-    prepare: page =>
-      page.route('**/sources', async route => {
-        const json = await (await route.fetch()).json();
-        const lastSuccessAt = new Date(Date.now() - 49 * 3_600_000).toISOString();
-        json.items = json.items.map(sync => ({ ...sync, state: 'stale', lastSuccessAt }));
-        await route.fulfill({ json });
-      }),
+    prepare: withStaleSources,
     reach: page => see(page, /Fundo Nacional de Saúde.*às/),
   },
   { name: 'transfers-filter', path, reach: page => openSheet(page, 'Filtrar', 'Valor mínimo') },
