@@ -25,6 +25,8 @@ export const LISTED_COLUMNS = [
   'period',
 ] as const;
 
+const PAGE_COLUMNS = [...LISTED_COLUMNS, 'payeeName', 'subProgram'] as const;
+
 const listedWith = (paidFor: 'payeeName' | 'subProgram') =>
   rowsAsJson<Transfer>([...LISTED_COLUMNS, `${paidFor} as paidFor`], NEWEST_FIRST).as('lines');
 const [SCHOOL_ROWS, TOWN_ROWS] = [listedWith('payeeName'), listedWith('subProgram')];
@@ -34,7 +36,8 @@ type PageQuery = ParsedRequest<typeof listTransfers>['query'];
 /** One statement for the page and, on the first one, the whole filter's totals. */
 function selectPage(context: MemberContext, query: PageQuery) {
   const page = transfersMatching(context, query)
-    .selectAll()
+    // Carrying the table's other columns along would take a quarter of the statement's time.
+    .select(PAGE_COLUMNS)
     .orderBy(NEWEST_FIRST)
     .limit(query.limit + 1);
   const linesOf = <Row>(rows: AliasableExpression<Row>) =>
