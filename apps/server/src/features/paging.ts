@@ -1,6 +1,6 @@
 import { type Page, Refusal } from '@monitor-fiscal/domain';
 import type * as z from 'zod';
-import type { JsonLines, JsonText } from '../database/json';
+import type { JsonText } from '../database/json';
 
 /** The sort key that the previous page ended on, or undefined for the first page. */
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
@@ -28,12 +28,12 @@ export function toPage<Item>(
 }
 
 /** The same for rows that the database wrote as JSON, with any other fields beside them. */
-export function toJsonPage<Item, Found extends { lines: JsonLines<Item> }>(
-  { lines, ...others }: Found,
+export function toJsonPage<Item, Others extends object>(
+  rows: JsonText<Item>[],
   limit: number,
   keyOf: (item: Item) => unknown,
-): JsonText<Page<Item> & Omit<Found, 'lines'>> {
-  const rows = lines?.split('\n') ?? [];
+  others: Others,
+): JsonText<Page<Item> & Others> {
   const { items, nextCursor } = toPage(rows, limit, text => keyOf(JSON.parse(text) as Item));
   return `{"items":[${items.join()}],${JSON.stringify({ nextCursor, ...others }).slice(1)}`;
 }

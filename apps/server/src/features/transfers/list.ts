@@ -1,8 +1,8 @@
 import { daySchema, idSchema, type ParsedRequest } from '@monitor-fiscal/domain';
 import type { listTransfers, Transfer, TransferPage } from '@monitor-fiscal/domain/transfers';
-import { type AliasableExpression, sql, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import * as z from 'zod';
-import { type JsonText, rowsAsJson } from '../../database/json';
+import { type JsonText, rowAsJson } from '../../database/json';
 import { readCursor, toJsonPage } from '../paging';
 import type { MemberContext } from '../route';
 import { amountsMatching, NEWEST_FIRST, TOTALS, transfersMatching } from './matching';
@@ -28,45 +28,48 @@ export const LISTED_COLUMNS = [
 const PAGE_COLUMNS = [...LISTED_COLUMNS, 'payeeName', 'subProgram'] as const;
 
 const listedWith = (paidFor: 'payeeName' | 'subProgram') =>
-  rowsAsJson<Transfer>([...LISTED_COLUMNS, `${paidFor} as paidFor`], NEWEST_FIRST).as('lines');
-const [SCHOOL_ROWS, TOWN_ROWS] = [listedWith('payeeName'), listedWith('subProgram')];
+  rowAsJson<Transfer>([...LISTED_COLUMNS, `${paidFor} as paidFor`]).as('json');
+const [SCHOOL_ROW, TOWN_ROW] = [listedWith('payeeName'), listedWith('subProgram')];
 
 type PageQuery = ParsedRequest<typeof listTransfers>['query'];
+type Totals = [cents: number, count: number];
 
-/** One statement for the page and, on the first one, the whole filter's totals. */
+/** The whole filter's totals. A search has to read every row, so it adds up in the same pass. */
+const totalsOf = (context: MemberContext, query: PageQuery) =>
+  query.q
+    ? sql`json_build_array(sum(amount_cents) over (), count(*) over ())`
+    : sql`(select json_build_array(total_cents, count)
+           from ${amountsMatching(context, query).select(TOTALS)} totals)`;
+
+/** One statement. On the first page, each row carries the totals too. */
 function selectPage(context: MemberContext, query: PageQuery) {
-  const page = transfersMatching(context, query)
+  const after = readCursor(query.cursor, cursorKey);
+  const totals = after ? sql`null` : totalsOf(context, query);
+  let page = transfersMatching(context, query)
     // Carrying the table's other columns along would take a quarter of the statement's time.
-    .select(PAGE_COLUMNS)
+    .select([...PAGE_COLUMNS, sql<JsonText<Totals> | null>`${totals}::text`.as('totals')])
     .orderBy(NEWEST_FIRST)
     .limit(query.limit + 1);
-  const linesOf = <Row>(rows: AliasableExpression<Row>) =>
-    context.db
-      .selectFrom(rows.as('page'))
-      .select(query.scope === 'school' ? SCHOOL_ROWS : TOWN_ROWS);
-
-  const after = readCursor(query.cursor, cursorKey);
   if (after) {
-    return linesOf(page.where(sql<SqlBool>`(date, id) < (${after[0]}::date, ${after[1]}::uuid)`));
+    page = page.where(sql<SqlBool>`(date, id) < (${after[0]}::date, ${after[1]}::uuid)`);
   }
-  if (query.q) {
-    // A search has to read every row, so it is totalled in the same pass.
-    return linesOf(
-      page.select([
-        sql`sum(amount_cents) over ()`.as('sumOfAll'),
-        sql`count(*) over ()`.as('countOfAll'),
-      ]),
-    ).select([
-      sql<number>`coalesce(max(sum_of_all), 0)::bigint`.as('totalCents'),
-      sql<number>`coalesce(max(count_of_all), 0)`.as('count'),
-    ]);
-  }
-  return amountsMatching(context, query).select(linesOf(page).as('lines')).select(TOTALS);
+  return context.db
+    .selectFrom(page.as('page'))
+    .select([query.scope === 'school' ? SCHOOL_ROW : TOWN_ROW, 'totals'])
+    .orderBy(NEWEST_FIRST);
 }
 
 export async function readTransferPage(
   context: MemberContext,
   query: PageQuery,
 ): Promise<JsonText<TransferPage>> {
-  return toJsonPage(await selectPage(context, query).executeTakeFirstOrThrow(), query.limit, keyOf);
+  const rows = await selectPage(context, query).execute();
+  const totals = rows[0]?.totals;
+  const [totalCents, count] = totals ? (JSON.parse(totals) as Totals) : [0, 0];
+  return toJsonPage(
+    rows.map(row => row.json),
+    query.limit,
+    keyOf,
+    query.cursor ? {} : { totalCents, count },
+  );
 }
