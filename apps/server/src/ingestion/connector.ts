@@ -1,6 +1,7 @@
 import type { Cents, Day, SourceId } from '@monitor-fiscal/domain';
 import type { Db } from '../database/transaction';
 import type {
+  ByTown,
   NationalSource,
   ReadContext,
   Reading,
@@ -56,7 +57,7 @@ export const reportOf = ({
 });
 
 export interface ConnectorResult {
-  slices: Map<string, PendingSlice>;
+  slices: ByTown<PendingSlice>;
   /** Stores what belongs to no town. */
   storeShared?(db: Db): Promise<void>;
 }
@@ -79,6 +80,12 @@ type HintsLoader<Hints> = undefined extends Hints
   ? [loadHints?: (db: Db, town: Town) => Promise<Hints>]
   : [loadHints: (db: Db, town: Town) => Promise<Hints>];
 
+function toSlice<Item>({ records, ...rest }: Reading<Item>, store: Store<Item>): PendingSlice {
+  return records === 'unchanged'
+    ? { ...rest, store: async () => undefined }
+    : { ...rest, recordCount: records.length, store: where => store(records, where) };
+}
+
 export function connectNational<Item, Hints = undefined>(
   source: NationalSource<Item, Hints>,
   store: Store<Item>,
@@ -94,16 +101,12 @@ export function connectNational<Item, Hints = undefined>(
         const hints = loadHints && (await lookUp(db => loadHints(db, request.town)));
         hinted.push({ ...request, hints: hints as Hints });
       }
-      const slices = new Map<string, PendingSlice>();
-      for (const [townId, { records, ...rest }] of await source.read(hinted, context)) {
-        slices.set(
-          townId,
-          records === 'unchanged'
-            ? { ...rest, store: async () => undefined }
-            : { ...rest, recordCount: records.length, store: where => store(records, where) },
-        );
+      const readings = await source.read(hinted, context);
+      function get(townId: string) {
+        const reading = readings.get(townId);
+        return reading && toSlice(reading, store);
       }
-      return { slices };
+      return { slices: { get } };
     },
   };
 }

@@ -60,9 +60,14 @@ export interface TownSource<Item, Hints = undefined> extends SourceBase {
   read(request: TownRequest<Hints>, context: ReadContext): Promise<Reading<Item>>;
 }
 
+/** Only asked one town at a time, so a large result can be built a town at a time too. */
+export interface ByTown<Value> {
+  get(townId: string): Value | undefined;
+}
+
 /** One download serves every town. The result has a reading for each town's id. */
 export interface NationalSource<Item, Hints = undefined> extends SourceBase {
-  read(requests: TownRequest<Hints>[], context: ReadContext): Promise<Map<string, Reading<Item>>>;
+  read(requests: TownRequest<Hints>[], context: ReadContext): Promise<ByTown<Reading<Item>>>;
 }
 
 /** Its records belong to no town. */

@@ -22,12 +22,13 @@ export function connectTransfers(id: TransferRecord['sourceId'], readYear: ReadY
     yearly: true,
     national: false,
     async read(requests, context, lookUp) {
-      const result: ConnectorResult = { slices: new Map() };
+      const slices = new Map<string, PendingSlice>();
+      let storeShared: ConnectorResult['storeShared'];
       for (const request of requests) {
         const year = await readYear(request, context, lookUp);
         const { dataUpTo, memo, warnings, partial, unknown, store, transfers } = year;
         const counted = transfers.filter(isCounted);
-        result.slices.set(request.town.id, {
+        slices.set(request.town.id, {
           dataUpTo,
           memo,
           warnings,
@@ -37,9 +38,9 @@ export function connectTransfers(id: TransferRecord['sourceId'], readYear: ReadY
           recordCount: year.recordCount ?? transfers.length,
           counted: { count: counted.length, cents: sumCents(counted, each => each.amountCents) },
         });
-        result.storeShared ??= year.storeShared;
+        storeShared ??= year.storeShared;
       }
-      return result;
+      return { slices, storeShared };
     },
   };
 }

@@ -1,10 +1,8 @@
-import { toCents } from '@monitor-fiscal/domain';
-import type { AmendmentType } from '@monitor-fiscal/domain/amendments';
 import * as z from 'zod';
-import type { AmendmentRecord, PaymentRecord } from '../projectRecords';
-import { stableId } from '../stableId';
+import { PackedLists } from '../packedLists';
 import { readZippedCsv } from '../zippedCsv';
 import { type CellReaders, cellReaders } from './cells';
+import { type Movement, sharesOf } from './shares';
 
 const TOWN = 'Código IBGE do município de aplicação do recurso';
 const MODALITY = 'Código Modalidade Aplicação Despesa';
@@ -29,88 +27,55 @@ const rowSchema = z.object({
 });
 type Row = z.infer<typeof rowSchema>;
 
-/** One town's documents in one yearly file, added up by amendment. */
-class TownShares {
-  /** Rows left out because they name no amendment. */
-  uncodedRows = 0;
-  private readonly shares = new Map<string, AmendmentRecord>();
-  private readonly payments = new Map<string, PaymentRecord>();
-
-  constructor(private readonly read: CellReaders) {}
-
-  add(row: Row): void {
-    if (!/^\d{12}$/.test(row['Código da Emenda'])) {
-      this.uncodedRows++;
-      return;
-    }
-    const type = this.read.type(row);
-    const phase = this.read.phase(row);
-    // Special transfers come from their own source, and would otherwise count twice.
-    if (type === 'special' || row['Código Ação'] === SPECIAL_TRANSFER_ACTION) {
-      return;
-    }
-    if (phase === 'empenho') {
-      const share = this.shareOf(row, type);
-      share.committedCents = toCents(share.committedCents + this.read.committed(row));
-    } else if (phase === 'pagamento') {
-      this.addPayment(this.shareOf(row, type), row);
-    }
+function movementIn(row: Row, read: CellReaders): Movement | undefined {
+  const type = read.type(row);
+  const phase = read.phase(row);
+  // Special transfers come from their own source, and would otherwise count twice.
+  const isSpecial = type === 'special' || row['Código Ação'] === SPECIAL_TRANSFER_ACTION;
+  if (isSpecial || phase === 'liquidacao') {
+    return undefined;
   }
-
-  records = (): AmendmentRecord[] => [...this.shares.values()];
-
-  /** Two identical rows in one bank order are two real amounts, so rows are summed, never merged. */
-  private addPayment(share: AmendmentRecord, row: Row): void {
-    const cents = this.read.paid(row);
-    const date = this.read.date(row);
-    const document = this.read.document(row);
-    const id = stableId('amendments', row[TOWN], share.code, document);
-    let payment = this.payments.get(id);
-    if (!payment) {
-      payment = { id, date, amountCents: 0, document };
-      this.payments.set(id, payment);
-      share.payments.push(payment);
-    }
-    payment.amountCents = toCents(payment.amountCents + cents);
-  }
-
-  private shareOf(row: Row, type: AmendmentType): AmendmentRecord {
-    const code = row['Código da Emenda'];
-    let share = this.shares.get(code);
-    if (!share) {
-      share = {
-        id: stableId('amendments', row[TOWN], code),
-        type,
-        year: this.read.year(row),
-        code,
-        author: this.read.author(row),
-        object: this.read.plainWords(row) || this.read.action(row),
-        committedCents: 0,
-        actionPlan: null,
-        plan: null,
-        sourceRef: code,
-        payments: [],
-      };
-      this.shares.set(code, share);
-    }
-    return share;
-  }
+  const amendment: Movement[0] = [
+    row['Código da Emenda'],
+    type,
+    read.year(row),
+    read.author(row),
+    read.plainWords(row) || read.action(row),
+  ];
+  return phase === 'empenho'
+    ? [amendment, read.committed(row)]
+    : [amendment, read.paid(row), [read.document(row), read.date(row)]];
 }
 
-/** One pass over a year's ZIP, for all these towns. */
+/** One pass over a year's ZIP, for all these towns. Each town's records are built when asked for. */
 export async function readDocuments(path: string, year: number, townIds: string[]) {
   const member = `${year}_EmendasParlamentares_PorDocumento.csv`;
   const read = cellReaders(member);
-  const towns = new Map(townIds.map(id => [id, new TownShares(read)]));
+  const movements = new PackedLists<Movement>(townIds);
+  const uncodedRows = new Map<string, number>();
+  const uncodedRowsOf = (townId: string) => uncodedRows.get(townId) ?? 0;
+
+  function keep(row: Row) {
+    if (!/^\d{12}$/.test(row['Código da Emenda'])) {
+      uncodedRows.set(row[TOWN], uncodedRowsOf(row[TOWN]) + 1);
+      return;
+    }
+    const movement = movementIn(row, read);
+    if (movement) {
+      movements.add(row[TOWN], movement);
+    }
+  }
+
   const where = {
-    [TOWN]: (id: string) => towns.has(id),
+    [TOWN]: movements.has,
     // Paid to the municipality or one of its funds, and not merely spent inside its borders.
     [MODALITY]: (code: string) => code === '40' || code === '41',
   };
-  const rowCount = await readZippedCsv(
-    path,
-    { member, encoding: 'windows-1252', row: rowSchema, where },
-    row => towns.get(row[TOWN])?.add(row),
-  );
-  return { rowCount, towns };
+  const table = { member, encoding: 'windows-1252', row: rowSchema, where } as const;
+  return {
+    rowCount: await readZippedCsv(path, table, keep),
+    recordsOf: (townId: string) => sharesOf(townId, movements.listOf(townId)),
+    /** Rows left out because they name no amendment. */
+    uncodedRowsOf,
+  };
 }

@@ -2,11 +2,14 @@ import { BRASILIA_TIME_ZONE, dayIn, makeMonth, monthOf, yearOf } from '@monitor-
 import * as z from 'zod';
 import { SourceFailure } from '../failure';
 import type { AmendmentRecord } from '../projectRecords';
-import type { NationalSource, Reading, TownRequest } from '../source';
+import type { ByTown, NationalSource, Reading, TownRequest } from '../source';
 import { readDocuments } from './documents';
 
 const FOLDER =
   'https://dadosabertos-download.cgu.gov.br/PortalDaTransparencia/saida/emendas-parlamentares-documentos';
+
+type Readings = ByTown<Reading<AmendmentRecord>>;
+const UNCHANGED = { records: 'unchanged' } as const;
 
 /** Which edition of a year's file a town last read. */
 const editionSchema = z.object({ etag: z.string().nullable(), modified: z.string().nullable() });
@@ -53,8 +56,6 @@ export const amendmentsSource: NationalSource<AmendmentRecord> = {
   id: 'amendments',
   yearly: true,
   read(requests, { client, year, today }) {
-    const forAll = (reading: Reading<AmendmentRecord>) =>
-      new Map(requests.map(({ town }) => [town.id, reading]));
     const condition = conditionFor(requests);
     const mayNotExistYet = monthOf(today) === makeMonth(year, 1) && !requests.some(editionOf);
     const request = {
@@ -63,31 +64,30 @@ export const amendmentsSource: NationalSource<AmendmentRecord> = {
       accept: [...(condition ? [304] : []), ...(mayNotExistYet ? [404] : [])],
     };
 
-    return client.download(request, async ({ status, headers, path }) => {
+    return client.download(request, async ({ status, headers, path }): Promise<Readings> => {
       if (status === 404) {
-        return forAll({ records: [] });
+        return { get: () => ({ records: [] }) };
       }
       const edition = { etag: headers.get('etag'), modified: headers.get('last-modified') };
-      const readings = forAll({ records: 'unchanged' });
       const behind = status === 304 ? [] : requests.filter(each => !hasRead(each, edition));
       if (behind.length === 0) {
-        return readings;
+        return { get: () => UNCHANGED };
       }
-      const townIds = behind.map(({ town }) => town.id);
-      const { rowCount, towns } = await readDocuments(path, year, townIds);
-      if (rowCount === 0 && year < yearOf(today)) {
+      const townIds = new Set(behind.map(({ town }) => town.id));
+      const file = await readDocuments(path, year, [...townIds]);
+      if (file.rowCount === 0 && year < yearOf(today)) {
         throw new SourceFailure('inconsistent', 'The national file has no rows');
       }
-      for (const [townId, shares] of towns) {
-        const records = shares.records();
-        readings.set(townId, {
+      function readingOf(townId: string): Reading<AmendmentRecord> {
+        const records = file.recordsOf(townId);
+        return {
           records,
           dataUpTo: publishedOn(edition),
           memo: edition,
-          warnings: warningsAbout(records, shares.uncodedRows, year < yearOf(today)),
-        });
+          warnings: warningsAbout(records, file.uncodedRowsOf(townId), year < yearOf(today)),
+        };
       }
-      return readings;
+      return { get: townId => (townIds.has(townId) ? readingOf(townId) : UNCHANGED) };
     });
   },
 };
