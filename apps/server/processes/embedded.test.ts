@@ -16,6 +16,14 @@ afterAll(() => mirror.close());
 const onNewFolder = (SOURCES_MIRROR = mirror.url) =>
   commandLine({ DATA_DIR: scratchFolder(), SOURCES_MIRROR });
 
+test('plain HTTP beyond this machine is refused before any database is made', async () => {
+  const DATA_DIR = scratchFolder();
+  const cli = commandLine({ DATA_DIR, PUBLIC_URL: 'http://fiscal.example' });
+  const { code, stderr } = await cli.run('serve', '--no-jobs');
+  expect([code, stderr]).toEqual([1, expect.stringContaining('Set PUBLIC_URL to the https://')]);
+  expect(existsSync(join(DATA_DIR, 'database'))).toBe(false);
+});
+
 test('a second server on the same folder is refused, and the first goes on', async () => {
   const cli = onNewFolder();
   const { url } = await cli.serve('--no-jobs');

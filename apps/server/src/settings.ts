@@ -4,11 +4,14 @@ import * as z from 'zod';
 
 const httpUrl = z.url({ protocol: /^https?$/, error: 'Expected an http:// or https:// address' });
 const baseUrl = httpUrl.transform(url => url.replace(/\/+$/, ''));
-const count = z.coerce.number().int().min(1);
+const wholeNumber = z.coerce.number('Expected a number').int('Expected a whole number');
+const count = wholeNumber.min(1, 'Expected 1 or more');
 
 const environmentSchema = z
   .object({
-    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+    PORT: wholeNumber
+      .refine(port => port >= 0 && port <= 65535, 'Expected 0 to 65535')
+      .default(3000),
     HOST: z.string().default('127.0.0.1'),
     DATA_DIR: z.string().default('data'),
     DATABASE_URL: z

@@ -46,7 +46,6 @@ export const organizationSchema = z.object({
   subscriptionEnds: daySchema,
   suspended: z.boolean(),
 });
-export type Organization = z.infer<typeof organizationSchema>;
 
 export const signIn = defineEndpoint({
   method: 'POST',

@@ -7,7 +7,7 @@ const PAUSE_MS = 800;
 const FUND_TO_FUND = '2';
 
 /** The largest page the service is known to serve. */
-export const PAGE_SIZE = '1000';
+const PAGE_SIZE = '1000';
 
 /** Every reply wraps its content in `resultado`. */
 export async function askFns<Result>(
