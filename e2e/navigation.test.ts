@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { see, shown, tap } from './harness/gestures';
-import { isApi } from './harness/replies';
+import { editing, isApi } from './harness/replies';
 import { loadScenes, openScene } from './harness/scene';
 import { untilStored } from './harness/slowPhone';
 import { describeInBrowser } from './harness/suite';
@@ -110,6 +110,28 @@ describeInBrowser('navigation', site => {
     await press('Voltar');
     await expect.poll(() => pathOf(page)).toBe('/app/works');
   });
+
+  test.each([
+    ['no-preference', true],
+    ['reduce', false],
+  ])(
+    'with motion set to %s, whether a bar slides to its new length is %s',
+    async (reducedMotion, slides) => {
+      const page = await site.signIn(site.signIns[0]);
+      await page.emulateMedia({ reducedMotion });
+      await page.goto('/app/amendments');
+      await see(page, 'pagos, das emendas de');
+      await page.evaluate(`window.slid = false;
+      addEventListener('transitionrun', event => (slid ||= event.propertyName === 'width'))`);
+      await editing('/amendments', json =>
+        Object.assign(json.items[0], { paidCents: 100, executionPct: 1 }),
+      )(page);
+      await tap(page, 'Atualizar');
+      await see(page, /R\$\s1,00 pagos/);
+      await page.evaluate('new Promise(done => requestAnimationFrame(() => setTimeout(done)))');
+      expect(await page.evaluate('slid')).toBe(slides);
+    },
+  );
 
   test('on a small phone, a refused field scrolls into view with its error', async () => {
     const scene = (await loadScenes()).find(({ name }) => name === 'tracking-rule-refused');

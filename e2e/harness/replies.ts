@@ -5,7 +5,9 @@ export const editing = (path, edit) => page =>
   page.route(
     url => url.pathname === path,
     async route => {
-      const json = await (await route.fetch()).json();
+      // Asked afresh: a 304 would have no body to edit.
+      const headers = { ...route.request().headers(), 'if-none-match': '' };
+      const json = await (await route.fetch({ headers })).json();
       edit(json);
       await route.fulfill({ json });
     },

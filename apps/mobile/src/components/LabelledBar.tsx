@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { type Tone, tones } from '../theme';
 import { AppText } from './AppText';
 import { styles } from './LabelledBar.styles';
@@ -12,6 +13,19 @@ interface Props {
   /** From 0 to 1, and capped there. Null leaves the track empty. */
   fraction: number | null;
   tone?: Tone;
+}
+
+const SLIDE_MS = 250;
+
+function Fill({ share, tone }: { share: number; tone: Tone }) {
+  const transitionDuration = useReducedMotion() ? 0 : SLIDE_MS;
+  const sized = {
+    width: `${share * 100}%`,
+    backgroundColor: tones[tone].fill,
+    transitionProperty: 'width',
+    transitionDuration,
+  } as const;
+  return <Animated.View style={[styles.fill, sized]} />;
 }
 
 export function LabelledBar({ label, value, fraction, tone = 'primary' }: Props) {
@@ -27,11 +41,7 @@ export function LabelledBar({ label, value, fraction, tone = 'primary' }: Props)
         </View>
       )}
       <View aria-hidden style={styles.track}>
-        {share > 0 && (
-          <View
-            style={[styles.fill, { width: `${share * 100}%`, backgroundColor: tones[tone].fill }]}
-          />
-        )}
+        {share > 0 && <Fill share={share} tone={tone} />}
       </View>
     </View>
   );

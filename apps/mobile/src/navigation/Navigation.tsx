@@ -2,7 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../theme';
 import { StageContext } from './context';
 import { linkingFor, takeWaitingLink } from './links';
