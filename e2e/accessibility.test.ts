@@ -12,6 +12,8 @@ const smallTargets = page =>
     .filter({ visible: true })
     .evaluateAll(targets =>
       targets
+        // A list may unmount a row between finding and measuring it.
+        .filter(target => target.isConnected)
         .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
         .map(target => target.outerHTML.slice(0, 200)),
     );
