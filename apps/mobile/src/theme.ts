@@ -34,8 +34,8 @@ export const TOUCH_TARGET = 44;
 /** With text this large, things that sit side by side are stacked instead. */
 export const hasLargeText = textScale >= 1.4;
 
-export const COLUMN_WIDTH = 560;
-export const column: ViewStyle = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' };
+export const WIDEST_PAGE = 560;
+export const column: ViewStyle = { width: '100%', maxWidth: WIDEST_PAGE, alignSelf: 'center' };
 
 export const cardSurface: ViewStyle = {
   backgroundColor: colors.surface,

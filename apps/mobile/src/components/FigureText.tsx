@@ -1,5 +1,5 @@
 import { type StyleProp, type TextStyle, useWindowDimensions } from 'react-native';
-import { COLUMN_WIDTH, space, type TextVariant, type Tone, typefaces } from '../theme';
+import { space, type TextVariant, type Tone, typefaces, WIDEST_PAGE } from '../theme';
 import { AppText } from './AppText';
 
 /** Around a row's text: the page's and the card's padding, and the row's dot. */
@@ -17,7 +17,7 @@ interface Props {
 /** Shrinks to fit a card, since a figure that broke across lines would read as a smaller one. */
 export function FigureText({ style, ...text }: Props) {
   const { shownSize, style: typeface } = typefaces[text.variant];
-  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - MARGINS;
+  const room = Math.min(useWindowDimensions().width, WIDEST_PAGE) - MARGINS;
   const fit = room / (text.children.length * CHARACTER_WIDTH * shownSize);
   return <AppText {...text} style={[style, fit < 1 && { fontSize: typeface.fontSize * fit }]} />;
 }
