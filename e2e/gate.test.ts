@@ -4,6 +4,7 @@ import { DEMO_TOWN } from '../apps/server/src/demo/world';
 import { ROUTES } from '../apps/server/src/features/routes';
 import { signInAs, withPassword } from '../apps/server/testing/accounts';
 import { see, shown, tap } from './harness/gestures';
+import { isApi } from './harness/replies';
 import { describeInBrowser } from './harness/suite';
 
 const INACTIVE = 'Assinatura inativa, fale com o seu administrador';
@@ -127,8 +128,7 @@ describeInBrowser('the subscription gate', site => {
     const page = await signInAndCache(member);
     await see(page, 'hoje é o último dia');
     // The page itself still loads, as an installed app would.
-    const api = url => !url.pathname.startsWith('/app/');
-    await page.route(api, route => route.abort());
+    await page.route(isApi, route => route.abort());
     await page.reload();
     await seeFigures(page);
 
@@ -142,7 +142,7 @@ describeInBrowser('the subscription gate', site => {
     expect(await storedReadings(page)).toContain('Cents');
 
     await moveEndTo(365);
-    await page.unroute(api);
+    await page.unroute(isApi);
     await tap(page, 'Verificar de novo');
     await seeFigures(page);
   });
